@@ -1,0 +1,11 @@
+package: api
+output: types.gen.go
+generate:
+  models: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  skip-prune: true
+  name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [CSV, MFA, SMS, TOTP]
+  prefer-skip-optional-pointer-on-container-types: true
