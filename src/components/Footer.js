@@ -1,0 +1,31 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { makeStyles, useTheme } from "~/theme";
+
+import ButtonRow from "./ButtonRow";
+
+/** Holds a screen's buttons above the keyboard and the safe area. The primary button is last. */
+export default function Footer({ children }) {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+    >
+      <ButtonRow>{children}</ButtonRow>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  footer: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,31 @@
+import { ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { makeStyles, useTheme } from "~/theme";
+
+/** The padded, scrolling body of a screen, with a gap between its children. */
+export default function ScrollContent({
+  contentContainerStyle,
+  ...scrollViewProps
+}) {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + spacing.lg },
+        contentContainerStyle,
+      ]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+}));
