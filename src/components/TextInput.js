@@ -51,8 +51,8 @@ export default function TextInput({
 
 const useStyles = makeStyles(({ colors, spacing, typography }) => ({
   icon: { paddingLeft: spacing.md },
-  // lineHeight is omitted because iOS misaligns single-line inputs that set it.
   input: {
+    ...typography.input,
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET_SIZE,
@@ -60,8 +60,6 @@ const useStyles = makeStyles(({ colors, spacing, typography }) => ({
     outlineWidth: 0,
     outlineStyle: "solid",
     color: colors.onSurface,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
   },
   // maxHeight keeps the caret above the keyboard on a small phone; longer text scrolls inside.
   multiline: {

@@ -29,5 +29,7 @@ export const typography = {
   label: buildTextStyle(label),
   caption: buildTextStyle(caption),
   captionStrong: buildTextStyle({ ...caption, fontWeight: 600 }),
+  // iOS misaligns a single-line input that sets lineHeight.
+  input: buildTextStyle({ ...body, lineHeight: undefined }),
   tab: buildTextStyle({ fontSize: 12, lineHeight: 16, fontWeight: 600 }),
 };

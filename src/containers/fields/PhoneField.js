@@ -1,0 +1,103 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import PhoneInput from "react-native-phone-number-input";
+
+import FieldLayout from "~/components/FieldLayout";
+import Icon from "~/components/Icon";
+import InputOutline from "~/components/InputOutline";
+import {
+  buildInternationalNumber,
+  DEFAULT_CALLING_CODE,
+} from "~/domain/phoneNumbers";
+import { makeStyles, MIN_TOUCH_TARGET_SIZE, useTheme } from "~/theme";
+
+/** A phone input with a country picker. The form field `name` holds an E.164 number or "". */
+export default function PhoneField({
+  name,
+  label,
+  isOptional,
+  hint,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ name });
+  const [text, setText] = useState(
+    (value ?? "").replace(`+${DEFAULT_CALLING_CODE}`, ""),
+  );
+  const [callingCode, setCallingCode] = useState(DEFAULT_CALLING_CODE);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function updateNumber(nextText, nextCallingCode = DEFAULT_CALLING_CODE) {
+    setText(nextText);
+    setCallingCode(nextCallingCode);
+    onChange(buildInternationalNumber(nextText, nextCallingCode));
+  }
+
+  return (
+    <FieldLayout
+      label={label}
+      isOptional={isOptional}
+      hint={hint}
+      errorMessage={error?.message}
+    >
+      <InputOutline isFocused={isFocused} hasError={Boolean(error)}>
+        <PhoneInput
+          defaultCode="US"
+          defaultValue={text}
+          layout="second"
+          withDarkTheme={dark}
+          renderDropdownImage={
+            <Icon name="menu-down" color="onSurfaceVariant" />
+          }
+          containerStyle={styles.container}
+          countryPickerButtonStyle={styles.countryButton}
+          codeTextStyle={styles.text}
+          textContainerStyle={styles.inputContainer}
+          textInputStyle={[styles.text, styles.input]}
+          textInputProps={{
+            ref,
+            "aria-label": label,
+            placeholder: "",
+            autoComplete: "off",
+            keyboardType: "phone-pad",
+            selectionColor: colors.primary,
+            onFocus: () => setIsFocused(true),
+            onBlur: () => setIsFocused(false),
+            ...inputProps,
+          }}
+          onChangeText={(nextText) => updateNumber(nextText, callingCode)}
+          onChangeCountry={(country) =>
+            updateNumber(text, country.callingCode[0])
+          }
+        />
+      </InputOutline>
+    </FieldLayout>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing, typography }) => ({
+  container: { flex: 1, width: "auto", backgroundColor: colors.surface },
+  countryButton: { width: "auto", height: "auto", paddingLeft: spacing.md },
+  inputContainer: {
+    paddingVertical: 0,
+    paddingHorizontal: 0,
+    backgroundColor: colors.surface,
+  },
+  text: {
+    ...typography.input,
+    marginRight: 0,
+    color: colors.onSurface,
+    fontWeight: "normal",
+  },
+  input: {
+    minWidth: 0,
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    paddingHorizontal: spacing.sm,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+}));
