@@ -16,7 +16,7 @@ func (s *Service) QueueMail(tx *gorm.DB, mails ...gateway.Mail) error {
 	deliveries := make([]model.Delivery, len(mails))
 	for index, mail := range mails {
 		deliveries[index] = s.buildDelivery(model.DeliveryKindMail, mail)
-		deliveries[index].Payload = s.config.Cipher.Encrypt(deliveries[index].Payload)
+		deliveries[index].Payload = s.config.Cipher.Encrypt(deliveries[index].Payload, nil)
 	}
 	if err := tx.CreateInBatches(deliveries, maxBatchSize).Error; err != nil {
 		return fmt.Errorf("queue mail: %w", err)
@@ -25,7 +25,7 @@ func (s *Service) QueueMail(tx *gorm.DB, mails ...gateway.Mail) error {
 }
 
 func (s *Service) sendMail(ctx context.Context, delivery model.Delivery) error {
-	payload, err := s.config.Cipher.Decrypt(delivery.Payload)
+	payload, err := s.config.Cipher.Decrypt(delivery.Payload, nil)
 	if err != nil {
 		return fmt.Errorf("decrypt mail: %w", err)
 	}

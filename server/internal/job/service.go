@@ -16,6 +16,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
+	"offramp/server/internal/encryption"
 	"offramp/server/internal/gateway"
 	"offramp/server/internal/model"
 )
@@ -24,12 +25,6 @@ const (
 	workerCount   = 8
 	maxRetryDelay = 2 * time.Minute
 )
-
-// Cipher encrypts queued mail, which holds invitation and reset codes.
-type Cipher interface {
-	Encrypt(plaintext []byte) []byte
-	Decrypt(ciphertext []byte) ([]byte, error)
-}
 
 // Timing holds the intervals of the relay and the workers.
 type Timing struct {
@@ -56,8 +51,9 @@ type Config struct {
 	Redis *redis.Client
 	// RedisNamespace separates deployments that share a Redis server.
 	RedisNamespace string
-	Cipher         Cipher
-	Mailer         gateway.Mailer
+	// Cipher encrypts queued mail, which holds invitation and reset codes.
+	Cipher *encryption.Cipher
+	Mailer gateway.Mailer
 	// Push is nil when no push gateway is configured.
 	Push   gateway.PushGateway
 	Now    func() time.Time

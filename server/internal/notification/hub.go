@@ -11,30 +11,30 @@ import (
 	"github.com/fasthttp/websocket"
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
-	"gorm.io/gorm"
 
 	"offramp/server/internal/model"
 )
 
-const defaultSessionCheckInterval = 2 * time.Second
+const defaultSessionCheckInterval = 5 * time.Second
 
 // HubConfig holds the dependencies of a Hub.
 type HubConfig struct {
-	DB    *gorm.DB
 	Redis *redis.Client
 	// RedisNamespace separates deployments that share a Redis server.
 	RedisNamespace string
-	Now            func() time.Time
-	Logger         *slog.Logger
-	// SessionCheckInterval is how long a socket can outlive its session. It defaults to 2 s.
+	// ListEndedSessionIDs returns those of sessionIDs that are revoked, expired or of a deactivated user.
+	ListEndedSessionIDs func(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error)
+	Logger              *slog.Logger
+	// SessionCheckInterval is how long a socket can outlive its session. It defaults to 5 s.
 	SessionCheckInterval time.Duration
 }
 
 // Hub holds this instance's WebSockets and exchanges sync signals with other instances through Redis.
 type Hub struct {
-	config             HubConfig
-	instanceID         uuid.UUID
-	unpublishedUserIDs chan uuid.UUID
+	config               HubConfig
+	instanceID           uuid.UUID
+	unpublishedUserIDs   chan uuid.UUID
+	sessionCheckRequests chan struct{}
 
 	mutex           sync.Mutex
 	socketsByUserID map[uuid.UUID][]*socket
@@ -45,10 +45,11 @@ type Hub struct {
 func NewHub(config HubConfig) *Hub {
 	config.SessionCheckInterval = cmp.Or(config.SessionCheckInterval, defaultSessionCheckInterval)
 	return &Hub{
-		config:             config,
-		instanceID:         uuid.New(),
-		unpublishedUserIDs: make(chan uuid.UUID, publishQueueSize),
-		socketsByUserID:    map[uuid.UUID][]*socket{},
+		config:               config,
+		instanceID:           uuid.New(),
+		unpublishedUserIDs:   make(chan uuid.UUID, publishQueueSize),
+		sessionCheckRequests: make(chan struct{}, 1),
+		socketsByUserID:      map[uuid.UUID][]*socket{},
 	}
 }
 
@@ -70,7 +71,7 @@ func (h *Hub) Run(ctx context.Context) {
 
 // ServeSocket sends the actor's sync signals to connection, and returns when it has closed.
 func (h *Hub) ServeSocket(actor model.Actor, connection *websocket.Conn) {
-	socket := &socket{sessionID: actor.SessionID, sessionExpiresAt: actor.SessionExpiresAt, connection: connection}
+	socket := &socket{sessionID: actor.SessionID, connection: connection}
 	if !h.addSocket(actor.UserID, socket) {
 		socket.sendClose(websocket.CloseGoingAway)
 		return

@@ -2,6 +2,7 @@ package notification
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/fasthttp/websocket"
@@ -9,6 +10,15 @@ import (
 
 	"offramp/server/internal/apperror"
 )
+
+// RequestSessionCheck closes this instance's sockets of ended sessions without waiting for the
+// next periodic check. It never blocks.
+func (h *Hub) RequestSessionCheck() {
+	select {
+	case h.sessionCheckRequests <- struct{}{}:
+	default:
+	}
+}
 
 // monitorSessions polls PostgreSQL, so a revocation by any instance or command closes the
 // session's sockets, also while Redis is down.
@@ -20,8 +30,9 @@ func (h *Hub) monitorSessions(ctx context.Context) {
 		case <-ctx.Done():
 			return
 		case <-ticker.C:
-			h.closeEndedSessions(ctx)
+		case <-h.sessionCheckRequests:
 		}
+		h.closeEndedSessions(ctx)
 	}
 }
 
@@ -30,21 +41,16 @@ func (h *Hub) closeEndedSessions(ctx context.Context) {
 	if len(sockets) == 0 {
 		return
 	}
-	now := h.config.Now()
-	// Few sessions end before their expiry, so listing them costs less than sending every connected ID.
-	var revokedSessionIDs []uuid.UUID
-	err := h.config.DB.WithContext(ctx).Table("sessions").Joins("JOIN users ON users.id = sessions.user_id").
-		Where("sessions.expires_at > ? AND (sessions.revoked_at IS NOT NULL OR NOT users.active)", now).
-		Pluck("sessions.id", &revokedSessionIDs).Error
+	sessionIDs := make([]uuid.UUID, len(sockets))
+	for index, socket := range sockets {
+		sessionIDs[index] = socket.sessionID
+	}
+	endedSessionIDs, err := h.config.ListEndedSessionIDs(ctx, sessionIDs)
 	if err != nil && ctx.Err() == nil {
 		h.config.Logger.Warn("WebSocket sessions were not checked", "error", apperror.Redact(err))
 	}
-	isRevoked := make(map[uuid.UUID]bool, len(revokedSessionIDs))
-	for _, sessionID := range revokedSessionIDs {
-		isRevoked[sessionID] = true
-	}
 	for _, socket := range sockets {
-		if isRevoked[socket.sessionID] || !now.Before(socket.sessionExpiresAt) {
+		if slices.Contains(endedSessionIDs, socket.sessionID) {
 			go socket.sendClose(websocket.ClosePolicyViolation)
 		}
 	}

@@ -21,10 +21,9 @@ const (
 // socket is one WebSocket. To save memory, an idle socket has only its reading goroutine;
 // each write runs in a goroutine of its own, so a stalled phone delays nobody else.
 type socket struct {
-	sessionID        uuid.UUID
-	sessionExpiresAt time.Time
-	isSignalQueued   atomic.Bool
-	isPongPending    atomic.Bool
+	sessionID      uuid.UUID
+	isSignalQueued atomic.Bool
+	isPongPending  atomic.Bool
 
 	mutex sync.Mutex
 	// connection is nil once the socket is closing, because the HTTP server reuses the underlying object.
