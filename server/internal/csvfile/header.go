@@ -1,0 +1,108 @@
+package csvfile
+
+import (
+	"strings"
+	"unicode"
+
+	"offramp/server/api"
+	"offramp/server/internal/apperror"
+	"offramp/server/internal/validation"
+)
+
+// maxTitleRowCount is the number of non-empty rows that can precede the header.
+const maxTitleRowCount = 20
+
+// Column describes a column to find by its header. Letter case, spaces, punctuation and
+// a remark in parentheses are ignored.
+type Column struct {
+	Name string
+	// Synonyms are in order of preference, for a file that has several of them. Name precedes them all.
+	Synonyms   []string
+	IsRequired bool
+}
+
+type header struct {
+	delimiter       rune
+	line            int
+	cellCount       int
+	indexesByColumn map[string]int
+	// titles holds the result of joinCells for each row above the header.
+	titles []string
+}
+
+type columnMatch struct {
+	columnName string
+	rank       int
+}
+
+// headerMatcher maps normalized header text to its column.
+type headerMatcher map[string]columnMatch
+
+func newHeaderMatcher(columns []Column) headerMatcher {
+	matcher := headerMatcher{}
+	for _, column := range columns {
+		for rank, text := range append([]string{column.Name}, column.Synonyms...) {
+			matcher[normalizeHeaderText(text)] = columnMatch{columnName: column.Name, rank: rank}
+		}
+	}
+	return matcher
+}
+
+// findHeader picks the delimiter and the first row that match the most columns.
+func (m headerMatcher) findHeader(text string) header {
+	best := header{delimiter: ','}
+	for _, delimiter := range delimiters {
+		var titles []string
+		for line, cells := range parseRecords(text, delimiter) {
+			if indexes := m.matchColumns(cells); len(indexes) > len(best.indexesByColumn) {
+				best = header{delimiter: delimiter, line: line, cellCount: len(cells), indexesByColumn: indexes, titles: titles}
+			}
+			if len(titles) == maxTitleRowCount {
+				break
+			}
+			titles = append(titles, joinCells(cells))
+		}
+	}
+	return best
+}
+
+// matchColumns returns the index of each column that cells name.
+func (m headerMatcher) matchColumns(cells []string) map[string]int {
+	indexes, ranks := map[string]int{}, map[string]int{}
+	for index, cell := range cells {
+		match, isMatch := m[normalizeHeaderText(cell)]
+		if rank, hasRank := ranks[match.columnName]; isMatch && (!hasRank || match.rank < rank) {
+			indexes[match.columnName], ranks[match.columnName] = index, match.rank
+		}
+	}
+	return indexes
+}
+
+func normalizeHeaderText(text string) string {
+	text, _, _ = strings.Cut(text, "(")
+	return strings.Map(func(character rune) rune {
+		if unicode.IsLetter(character) || unicode.IsDigit(character) {
+			return unicode.ToLower(character)
+		}
+		return -1
+	}, text)
+}
+
+// checkRequiredColumns returns csv_missing_column with one field error per missing column.
+func checkRequiredColumns(header header, columns []Column) error {
+	var validator validation.Validator
+	var missingNames []string
+	for _, column := range columns {
+		_, isPresent := header.indexesByColumn[column.Name]
+		if column.IsRequired && !validator.RequirePresent(column.Name, isPresent) {
+			missingNames = append(missingNames, column.Name)
+		}
+	}
+	if len(missingNames) == 0 {
+		return nil
+	}
+	err := apperror.New(api.ErrorCodeCSVMissingColumn,
+		"header has no column for %s; add or rename a column", strings.Join(missingNames, ", "))
+	err.FieldErrors, err.Line = validator.FieldErrors(), header.line
+	return err
+}

@@ -1,0 +1,58 @@
+package csvfile
+
+import (
+	"fmt"
+	"strings"
+
+	"offramp/server/api"
+	"offramp/server/internal/validation"
+)
+
+// Row is one data row of an imported file.
+type Row struct {
+	// Line is the 1-based line of the file on which the row starts.
+	Line          int
+	cellsByColumn map[string]string
+	hasExtraCells bool
+}
+
+func newRow(line int, cells []string, header header) Row {
+	row := Row{
+		Line:          line,
+		cellsByColumn: make(map[string]string, len(header.indexesByColumn)),
+		hasExtraCells: len(cells) > header.cellCount && joinCells(cells[header.cellCount:]) != "",
+	}
+	for columnName, index := range header.indexesByColumn {
+		if index < len(cells) {
+			row.cellsByColumn[columnName] = strings.TrimSpace(cells[index])
+		}
+	}
+	return row
+}
+
+// GetCell returns the trimmed cell of the column with columnName, or "" if the file has no such column.
+func (r Row) GetCell(columnName string) string {
+	return r.cellsByColumn[columnName]
+}
+
+// NewValidator returns a validator for the row's cells. It starts with an error for the field "row"
+// if the row is wider than the header, because an unquoted delimiter moves cells to the wrong columns.
+func (r Row) NewValidator() *validation.Validator {
+	validator := &validation.Validator{}
+	if r.hasExtraCells {
+		validator.AddError("row", api.FieldErrorCodeInvalid,
+			"has more cells than the header; put text that holds the delimiter in quotation marks")
+	}
+	return validator
+}
+
+// BuildError describes the row as skipped for fieldError. The row's name is its cell in the column "name".
+func (r Row) BuildError(fieldError api.FieldError) api.ImportRowError {
+	return api.ImportRowError{
+		Line:    r.Line,
+		Name:    fmt.Sprintf("%.*s", validation.MaxNameLength, validation.SanitizeLine(r.GetCell("name"))),
+		Field:   fieldError.Field,
+		Code:    fieldError.Code,
+		Message: fieldError.Message,
+	}
+}
