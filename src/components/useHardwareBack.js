@@ -1,20 +1,20 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Calls `onBack` instead of navigating when Android's back button is pressed. The last mounted caller wins. */
-export function useHardwareBack(onBack) {
+/** Calls `onBack` instead of navigating when Android's back button is pressed. The last enabled caller wins. */
+export function useHardwareBack(onBack, isEnabled = true) {
   const handleBackPress = useEffectEvent(() => {
     onBack();
     return true;
   });
 
   useEffect(() => {
-    if (Platform.OS !== "android") {
+    if (!isEnabled || Platform.OS !== "android") {
       return undefined;
     }
     const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
       handleBackPress(),
     );
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

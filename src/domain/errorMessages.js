@@ -7,6 +7,9 @@ const ERROR_MESSAGES = {
   timeout: "The server took too long to answer. Try again.",
   unexpected_response:
     "Offramp could not reach its server. If this Wi-Fi has a sign-in page, open it or switch to mobile data.",
+  storage_write_failed:
+    "This phone could not save. Free up some storage and try again.",
+  storage_read_failed: "This phone's storage could not be read. Try again.",
   service_unavailable: "The server is unavailable. Try again in a moment.",
   internal_error: "The server had a problem. Try again in a moment.",
   validation_failed:
@@ -16,6 +19,8 @@ const ERROR_MESSAGES = {
   session_expired: "Your 12-hour session has ended. Sign in again.",
   session_revoked: "You were signed out. Sign in again.",
   user_deactivated: "Your account has been deactivated. Contact your admin.",
+  too_many_unlock_attempts:
+    "You were signed out after 5 wrong passwords. Sign in again.",
   invalid_credentials: "The email or password is incorrect.",
   invalid_code: "That code is not valid. Check it and try again.",
   challenge_expired: "That code has expired. Start again to get a new one.",

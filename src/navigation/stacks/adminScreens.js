@@ -1,0 +1,16 @@
+import TeamOutcomes from "~/scenes/TeamOutcomes";
+
+import { createTabScreen } from "../createTabScreen";
+import { ACCOUNT_SCREENS } from "./accountScreens";
+
+export const ADMIN_SCREENS = {
+  Tabs: createTabScreen([
+    "Outcomes",
+    "Users",
+    "Services",
+    "AuditLog",
+    "Settings",
+  ]),
+  TeamOutcomes,
+  ...ACCOUNT_SCREENS,
+};
