@@ -1,0 +1,71 @@
+package cases
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"offramp/server/api"
+	"offramp/server/internal/model"
+	"offramp/server/internal/pagination"
+)
+
+const summaryColumns = `cases.id, team_id, discipline, status, cases.submitted_at,
+	risk_suicide, risk_violence, risk_medical, needs, disposition, version,
+	(SELECT name FROM teams WHERE teams.id = cases.team_id) AS team_name`
+
+// sortKey orders the queue and the search results.
+type sortKey struct {
+	SubmittedAt time.Time
+	ID          uuid.UUID
+}
+
+// summaryQuery describes one page of case summaries.
+type summaryQuery struct {
+	// sortKeys selects submitted_at and id of at most limit+1 cases of the caller's agency.
+	sortKeys  *gorm.DB
+	order     string
+	limit     int
+	eventType api.AuditEventType
+}
+
+func parsePage[Key any](limit *int, cursor *string) (int, *Key, error) {
+	pageSize, err := pagination.ParseLimit(limit)
+	if err != nil {
+		return 0, nil, err
+	}
+	key, err := pagination.DecodeCursor[Key](cursor)
+	return pageSize, key, err
+}
+
+// readSummaryPage runs query and logs the cases that it returns.
+func (s *Service) readSummaryPage(db *gorm.DB, actor model.Actor, query summaryQuery) (api.CaseSummaryPage, error) {
+	var rows []wholeCase
+	err := db.Table("(?) AS page", query.sortKeys).Joins("JOIN cases ON cases.id = page.id").
+		Select(summaryColumns).Order(query.order).Find(&rows).Error
+	if err != nil {
+		return api.CaseSummaryPage{}, fmt.Errorf("read case summaries for eventType=%s: %w", query.eventType, err)
+	}
+	rows, nextCursor, err := pagination.TrimPage(rows, query.limit, func(row wholeCase) sortKey {
+		return sortKey{SubmittedAt: row.SubmittedAt, ID: row.ID}
+	})
+	if err != nil {
+		return api.CaseSummaryPage{}, err
+	}
+	summaries, caseIDs := make([]api.CaseSummary, len(rows)), make([]uuid.UUID, len(rows))
+	for index, row := range rows {
+		caseIDs[index] = row.ID
+		summaries[index] = api.CaseSummary{
+			ID: row.ID, TeamID: row.TeamID, TeamName: row.TeamName, Discipline: row.Discipline,
+			Status: row.Status, SubmittedAt: row.SubmittedAt, Version: row.Version,
+			RiskSuicide: row.RiskSuicide, RiskViolence: row.RiskViolence, RiskMedical: row.RiskMedical,
+			Needs: row.Needs, Disposition: row.Disposition,
+		}
+	}
+	if err := s.recordList(db, actor, query.eventType, caseIDs); err != nil {
+		return api.CaseSummaryPage{}, err
+	}
+	return api.CaseSummaryPage{Items: summaries, NextCursor: nextCursor}, nil
+}

@@ -1,0 +1,37 @@
+package database
+
+import (
+	"fmt"
+	"reflect"
+	"strings"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/callbacks"
+	"gorm.io/gorm/clause"
+)
+
+// InsertAll inserts into several tables in one round trip, as the data-modifying CTEs of one statement.
+// Each element of rowSets is a slice of models, which can be empty, or a pointer to one model.
+// Unlike DB.Create, it runs no hooks and does not read generated values back.
+func InsertAll(db *gorm.DB, rowSets ...any) error {
+	var inserts []string
+	var arguments []any
+	for index, rows := range rowSets {
+		value := reflect.Indirect(reflect.ValueOf(rows))
+		if value.Kind() == reflect.Slice && value.Len() == 0 {
+			continue
+		}
+		statement := &gorm.Statement{
+			DB: db, Context: db.Statement.Context, Dest: rows, ReflectValue: value, Clauses: map[string]clause.Clause{},
+		}
+		if err := statement.Parse(rows); err != nil {
+			return fmt.Errorf("parse rowSets[%d]: %w", index, err)
+		}
+		inserts = append(inserts, fmt.Sprintf("insert_%d AS (INSERT INTO ? ?)", index))
+		arguments = append(arguments, clause.Table{Name: statement.Table}, callbacks.ConvertToCreateValues(statement))
+	}
+	if len(inserts) == 0 {
+		return nil
+	}
+	return db.Exec("WITH "+strings.Join(inserts, ", ")+" SELECT", arguments...).Error
+}
