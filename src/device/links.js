@@ -1,0 +1,19 @@
+import * as Linking from "expo-linking";
+
+export const links = {
+  /** Returns false when no installed app opens `url`. */
+  openUrl: (url) =>
+    // canOpenURL would need each scheme declared in the native manifests.
+    Linking.openURL(url).then(
+      () => true,
+      () => false,
+    ),
+  openSettings: () => Linking.openSettings(),
+  getInitialUrl: () => Linking.getInitialURL(),
+  subscribeToUrls(listener) {
+    const subscription = Linking.addEventListener("url", ({ url }) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  },
+};
