@@ -1,0 +1,16 @@
+import { registerRootComponent } from "expo";
+
+import { createApp } from "~/app";
+
+import { createBrowserDevice } from "./browser/createBrowserDevice";
+import { createDeviceStore } from "./browser/createDeviceStore";
+import { renderSystemUi } from "./browser/renderSystemUi";
+
+const store = createDeviceStore();
+const device = createBrowserDevice(store);
+
+// Playwright and the browser's console drive the fakes through `device.controls`.
+window.device = device;
+
+renderSystemUi(store);
+registerRootComponent(createApp(device));
