@@ -1,13 +1,16 @@
 package audit
 
 import (
+	"sync/atomic"
 	"time"
 
 	"gorm.io/gorm"
 )
 
-// Service reads the audit log.
+// Service lists and exports the audit log.
 type Service struct {
 	DB  *gorm.DB
 	Now func() time.Time
+
+	activeExportCount atomic.Int32
 }
