@@ -1,0 +1,73 @@
+import { startSyncTriggers } from "./syncTriggers";
+
+const CHECK_INTERVAL_MS = 15_000;
+
+/** The handler of the background task. It also runs behind the lock, and in a process with no screens. */
+export async function runBackgroundSync({ session }) {
+  await session.restoreSession();
+  await session.checkExpiry();
+  const sync = session.getState().userData?.sync;
+  sync?.resetBackoff();
+  await sync?.syncNow();
+  await session.applyRetentionToOtherUsers();
+}
+
+/** Connects the runtime to the device's events and to timers. Returns the function that disconnects it. */
+export function startLifecycle(runtime) {
+  const { device, session, lock, connectivity, notifications, publicApi } =
+    runtime;
+
+  function runPeriodicChecks() {
+    lock.checkTimeouts();
+    session.checkExpiry();
+    session.restoreSession();
+    const { isConnected, isOnline } = connectivity.getState();
+    if (
+      !(isConnected && isOnline) &&
+      device.appState.getState() !== "background"
+    ) {
+      // The client reports the outcome of the probe to `connectivity`.
+      Promise.allSettled([publicApi.GET("/healthz")]);
+    }
+  }
+
+  function handleAppState(appState) {
+    lock.recordAppState(appState);
+    if (appState !== "active") return;
+    runPeriodicChecks();
+    // The user may have changed either one in the phone's settings.
+    Promise.allSettled([
+      lock.refreshBiometricType(),
+      notifications.refreshPermission(),
+    ]);
+  }
+
+  // The task stays registered after expiry, to apply retention to the downloads that were kept.
+  function updateBackgroundTask({ status, expiredUser }, previousState) {
+    if (status === previousState.status) return;
+    if (status === "signedIn")
+      Promise.allSettled([device.backgroundTask.registerTask()]);
+    if (status === "signedOut" && !expiredUser)
+      Promise.allSettled([device.backgroundTask.unregisterTask()]);
+  }
+
+  const checkTimer = setInterval(runPeriodicChecks, CHECK_INTERVAL_MS);
+  const cleanups = [
+    () => clearInterval(checkTimer),
+    device.appState.subscribe(handleAppState),
+    device.connectivity.subscribe(connectivity.recordConnection),
+    device.notifications.subscribeToTaps(notifications.recordTap),
+    session.subscribe(updateBackgroundTask),
+    startSyncTriggers(runtime),
+  ];
+
+  // A failure in one of these must not stop the launch, and the next launch repeats it.
+  Promise.allSettled([
+    device.screenPrivacy.enableProtection(),
+    device.files.deleteExportFiles(),
+    session.restoreSession(),
+    session.applyRetentionToOtherUsers(),
+  ]);
+
+  return () => cleanups.forEach((runCleanup) => runCleanup());
+}

@@ -1,0 +1,5 @@
+import { useRuntime } from "./useRuntime";
+
+export function useDevice() {
+  return useRuntime().device;
+}

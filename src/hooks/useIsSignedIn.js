@@ -1,0 +1,5 @@
+import { useSession } from "./useSession";
+
+export function useIsSignedIn() {
+  return useSession((state) => state.status === "signedIn");
+}
