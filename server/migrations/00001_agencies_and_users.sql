@@ -37,8 +37,8 @@ CREATE TABLE users (
     FOREIGN KEY (agency_id, former_team_id) REFERENCES teams (agency_id, id),
     CONSTRAINT users_responder_team_check CHECK (role <> 'responder' OR team_id IS NOT NULL)
 );
-CREATE INDEX users_name_index ON users (agency_id, lower(display_name), id);
-CREATE INDEX users_team_index ON users (team_id);
+CREATE INDEX users_name_idx ON users (agency_id, lower(display_name), id);
+CREATE INDEX users_team_idx ON users (team_id);
 
 -- +goose Down
 DROP TABLE users, teams, agencies;

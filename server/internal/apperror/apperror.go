@@ -42,6 +42,11 @@ func NewNotFound(recordType string) *Error {
 	return New(api.ErrorCodeNotFound, "%s not found", recordType)
 }
 
+// NewRateLimited returns rate_limited with the time after which a retry can succeed.
+func NewRateLimited(message string, retryAfter time.Duration) *Error {
+	return &Error{Code: api.ErrorCodeRateLimited, Message: message, RetryAfter: retryAfter}
+}
+
 // NewValidation returns validation_failed with fieldErrors.
 func NewValidation(fieldErrors ...api.FieldError) *Error {
 	return &Error{Code: api.ErrorCodeValidationFailed, Message: "validation failed", FieldErrors: fieldErrors}

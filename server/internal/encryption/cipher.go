@@ -20,11 +20,20 @@ type Cipher struct {
 	aead cipher.AEAD
 }
 
-// NewCipher derives a key from secret. Each purpose, such as "totp", gets an independent key.
-func NewCipher(secret, purpose string) (*Cipher, error) {
+// DeriveKey returns a 256-bit key. Each purpose, such as "totp", gets an independent key from one secret.
+func DeriveKey(secret, purpose string) ([]byte, error) {
 	key, err := hkdf.Key(sha256.New, []byte(secret), nil, purpose, keyByteCount)
 	if err != nil {
 		return nil, fmt.Errorf("derive key for purpose=%s: %w", purpose, err)
+	}
+	return key, nil
+}
+
+// NewCipher returns a Cipher under DeriveKey(secret, purpose).
+func NewCipher(secret, purpose string) (*Cipher, error) {
+	key, err := DeriveKey(secret, purpose)
+	if err != nil {
+		return nil, err
 	}
 	block, err := aes.NewCipher(key)
 	if err != nil {

@@ -1,0 +1,78 @@
+package main
+
+import (
+	"io"
+	"log/slog"
+	"net/url"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/cors"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"offramp/server/dev/fake"
+	"offramp/server/dev/fixture"
+	"offramp/server/internal/config"
+	"offramp/server/internal/model"
+)
+
+const preflightMaxAgeSeconds = 3600
+
+// devRoutes serves what the browser preview and the end-to-end tests need beyond the API.
+type devRoutes struct {
+	db       *gorm.DB
+	messages *fake.MessageLog
+}
+
+type login struct {
+	ID          uuid.UUID  `json:"id"`
+	Email       string     `json:"email"`
+	Password    string     `json:"password"`
+	Phone       string     `json:"phone"`
+	DisplayName string     `json:"displayName"`
+	TeamID      *uuid.UUID `json:"teamId"`
+}
+
+// newDevRoutes prints each message of the fake gateways to output.
+func newDevRoutes(output io.Writer) *devRoutes {
+	return &devRoutes{messages: &fake.MessageLog{Logger: slog.New(slog.NewTextHandler(output, nil))}}
+}
+
+func (d *devRoutes) registerRoutes(router fiber.Router) {
+	router.Use(cors.New(cors.Config{
+		AllowOriginsFunc: isLoopbackOrigin,
+		AllowHeaders:     "Authorization, Content-Type, If-None-Match, X-Device-Id",
+		ExposeHeaders:    "Content-Disposition, ETag, X-Request-Id, X-Row-Count",
+		MaxAge:           preflightMaxAgeSeconds,
+	}))
+	router.Post("/dev/agencies", d.createAgency)
+	router.Get("/dev/messages", d.listMessages)
+}
+
+func (d *devRoutes) createAgency(c *fiber.Ctx) error {
+	agency, err := fixture.CreateAgency(d.db.WithContext(c.UserContext()), time.Now())
+	if err != nil {
+		return err
+	}
+	return c.JSON(map[string]login{
+		"police":      buildLogin(agency.Police),
+		"fire":        buildLogin(agency.Fire),
+		"coordinator": buildLogin(agency.Coordinator),
+		"admin":       buildLogin(agency.Admin),
+	})
+}
+
+func (d *devRoutes) listMessages(c *fiber.Ctx) error {
+	return c.JSON(fiber.Map{"items": d.messages.ListMessages(c.Query("to"))})
+}
+
+func buildLogin(user model.User) login {
+	return login{ID: user.ID, Email: user.Email, Password: fixture.Password, Phone: user.Phone, DisplayName: user.DisplayName, TeamID: user.TeamID}
+}
+
+// isLoopbackOrigin keeps other web sites that the developer has open from reading /dev/messages.
+func isLoopbackOrigin(origin string) bool {
+	parsed, err := url.Parse(origin)
+	return err == nil && config.IsLoopbackHost(parsed.Hostname())
+}

@@ -1,0 +1,28 @@
+package sandbox
+
+import (
+	"context"
+	"errors"
+
+	"github.com/redis/go-redis/v9"
+)
+
+const (
+	queueSetKey   = "asynq:queues"
+	scanBatchSize = 1000
+)
+
+// DeleteRedisKeys deletes the job queues of namespace, including the statistics that asynq keeps for 90 days.
+func DeleteRedisKeys(ctx context.Context, client *redis.Client, namespace string) error {
+	pipeline := client.Pipeline()
+	keys := client.Scan(ctx, 0, "asynq:{"+namespace+":*", scanBatchSize).Iterator()
+	for keys.Next(ctx) {
+		pipeline.Del(ctx, keys.Val())
+	}
+	queueNames := client.SScan(ctx, queueSetKey, 0, namespace+":*", scanBatchSize).Iterator()
+	for queueNames.Next(ctx) {
+		pipeline.SRem(ctx, queueSetKey, queueNames.Val())
+	}
+	_, err := pipeline.Exec(ctx)
+	return errors.Join(keys.Err(), queueNames.Err(), err)
+}
