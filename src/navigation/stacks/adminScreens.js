@@ -1,3 +1,4 @@
+import ServiceForm from "~/scenes/ServiceForm";
 import TeamOutcomes from "~/scenes/TeamOutcomes";
 
 import { createTabScreen } from "../createTabScreen";
@@ -11,6 +12,7 @@ export const ADMIN_SCREENS = {
     "AuditLog",
     "Settings",
   ]),
+  ServiceForm,
   TeamOutcomes,
   ...ACCOUNT_SCREENS,
 };
