@@ -22,11 +22,16 @@ export async function installApp(page, deviceState) {
     return route.fulfill({ path: path.join(PREVIEW_DIRECTORY, fileName) });
   });
   await setDisplay(page, REGULAR_DISPLAY);
-  await relaunch(page, { ...TEST_DEVICE_STATE, ...deviceState });
+  await launchApp(page, { ...TEST_DEVICE_STATE, ...deviceState });
 }
 
 /** Stops the app, applies `deviceState`, and launches the app again. */
-export async function relaunch(page, deviceState = {}) {
+export async function relaunch(page, deviceState) {
+  const { isConnected } = await getDeviceState(page);
+  await launchApp(page, { isConnected, ...deviceState });
+}
+
+async function launchApp(page, deviceState) {
   const query = new URLSearchParams({
     apiPort: new URL(process.env.E2E_API_URL).port,
     state: JSON.stringify(deviceState),
@@ -35,8 +40,10 @@ export async function relaunch(page, deviceState = {}) {
 }
 
 /** Airplane mode: requests fail, and the connectivity adapter reports it. */
-export function setOffline(page, isOffline) {
-  return page.context().setOffline(isOffline);
+export async function setOffline(page, isOffline) {
+  await page.context().setOffline(isOffline);
+  // After a navigation, Chromium's emulation no longer updates navigator.onLine.
+  await setDeviceState(page, { isConnected: !isOffline });
 }
 
 export function getDeviceState(page) {
