@@ -89,14 +89,15 @@ func (s *Service) Run(ctx context.Context) {
 			s.getQueueName(model.DeliveryKindPush):             1,
 			s.getQueueName(model.DeliveryKindPushRegistration): 1,
 		},
-		BaseContext:              func() context.Context { return ctx },
 		TaskCheckInterval:        s.config.Timing.PollInterval,
 		DelayedTaskCheckInterval: s.config.Timing.PollInterval,
 		RetryDelayFunc:           s.computeRetryDelay,
 		// asynq would log each failed poll during a Redis outage. The relay reports it instead.
 		LogLevel: asynq.FatalLevel,
 	})
-	if err := server.Start(asynq.HandlerFunc(s.processTask)); err != nil {
+	// ctx is not the server's BaseContext, because Shutdown would then not wait for a worker to record what it sent.
+	handleTask := func(_ context.Context, task *asynq.Task) error { return s.processTask(ctx, task) }
+	if err := server.Start(asynq.HandlerFunc(handleTask)); err != nil {
 		s.config.Logger.Error("delivery workers did not start", "error", err)
 		return
 	}
