@@ -2,6 +2,7 @@ package agency
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -57,6 +58,9 @@ func (s *Service) CreateAgency(ctx context.Context, registration Registration) (
 		invitations, err = s.insertInvitedUsers(tx, actor, admin)
 		return err
 	})
+	if errors.Is(err, errDuplicateEmail) {
+		err = apperror.NewFieldError("--admin-email", api.FieldErrorCodeDuplicate, "already has an account; reset-credentials issues a new invitation")
+	}
 	if err != nil {
 		return auth.IssuedInvitation{}, err
 	}
@@ -65,9 +69,14 @@ func (s *Service) CreateAgency(ctx context.Context, registration Registration) (
 
 // ResetCredentialsByEmail is ResetCredentials for the server's operator, who has no session.
 func (s *Service) ResetCredentialsByEmail(ctx context.Context, email string) (auth.IssuedInvitation, error) {
+	var validator validation.Validator
+	email = validator.RequireEmail("--email", email)
+	if err := validator.Err(); err != nil {
+		return auth.IssuedInvitation{}, err
+	}
 	db := s.DB.WithContext(ctx)
 	var user model.User
-	if err := db.Where("email = ?", validation.NormalizeEmail(email)).Take(&user).Error; err != nil {
+	if err := db.Where("email = ?", email).Take(&user).Error; err != nil {
 		return auth.IssuedInvitation{}, apperror.ReplaceNotFound(err, apperror.New(api.ErrorCodeNotFound, "no user has email=%q", email))
 	}
 	var agency model.Agency
