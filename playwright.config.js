@@ -17,7 +17,8 @@ module.exports = defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: "en-US",
-    timezoneId: "America/Los_Angeles",
+    // The time zone of the agencies that the dev server creates.
+    timezoneId: "America/Chicago",
     contextOptions: { reducedMotion: "reduce" },
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
