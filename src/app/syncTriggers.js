@@ -49,15 +49,17 @@ export function startSyncTriggers({
 
   function handleConnectivity({ isConnected, isOnline }, previousState) {
     const userData = getSignedInData();
-    const hasRecovered =
-      (isOnline && !previousState.isOnline) ||
-      (isConnected && !previousState.isConnected);
-    if (!userData || !hasRecovered) return;
-    // Only a reconnection resets the backoff. If any successful request did, an item that always times out would never wait.
-    if (!previousState.isConnected) userData.sync.resetBackoff();
-    userData.sync.requestSync();
+    const hasReconnected = isConnected && !previousState.isConnected;
+    const hasRecovered = isOnline && !previousState.isOnline;
+    if (!userData || !(hasReconnected || hasRecovered)) return;
+    const { sync, queryClient } = userData;
+
+    // If any successful request reset the backoff, an item that always times out would never wait.
+    if (!previousState.isConnected) sync.resetBackoff();
+    // If a pass's own success queued another, a pass that always fails later would repeat without pause.
+    if (hasReconnected || !sync.getState().isSyncing) sync.requestSync();
     // A query that timed out is left to the user, because the server may have logged it.
-    userData.queryClient.refetchQueries(
+    queryClient.refetchQueries(
       {
         predicate: ({ state }) =>
           ["offline", "unexpected_response"].includes(state.error?.code),

@@ -15,8 +15,8 @@ function isAcknowledged(item, { status, error }) {
   return status === "applied" || status === "duplicate" || isOrphanedView;
 }
 
-function buildFailedItem(item, { status, error }) {
-  const attempts = item.attempts + 1;
+function buildFailedItem(item, { status, error }, { isConnected }) {
+  const attempts = isConnected ? item.attempts + 1 : item.attempts;
   const isRejected = status === "rejected";
   return {
     ...item,
@@ -45,7 +45,10 @@ export function createOutboxSender(context, backoff) {
       .filter(
         ({ item, result }) => !item.isRejected || result.status === "rejected",
       )
-      .map(({ item, result }) => [item, buildFailedItem(item, result)]);
+      .map(({ item, result }) => [
+        item,
+        buildFailedItem(item, result, connectivity.getState()),
+      ]);
     replacements.forEach(([, failedItem]) => backoff.postponeItem(failedItem));
     await outbox.replaceItems(replacements).catch(ignoreStorageError);
   }
@@ -99,7 +102,7 @@ export function createOutboxSender(context, backoff) {
           batchLimit.recordSuccess();
         } catch (error) {
           batchLimit.recordFailure(error);
-          if (connectivity.getState().isConnected && isSignedIn()) {
+          if (isSignedIn()) {
             await recordFailures(
               batch.map((item) => ({
                 item,
