@@ -22,7 +22,7 @@ export function useOpenedCase(caseId) {
     {
       queryKey: ["openedCase", caseId, useId()],
       queryFn: () => caseActions.openCase(caseId).then(() => true),
-      staleTime: "static",
+      staleTime: (query) => (query.state.data ? "static" : 0),
     },
     queryClient,
   );
