@@ -8,6 +8,7 @@ import ChoiceTile from "./ChoiceTile";
 /**
  * `options`, each `{ value, label, icon }`, in as many columns as `minTileWidth` allows. With
  * `isMultiple`, `value` is an array. With `isClearable`, pressing the selected option sets null.
+ * With `isCompact`, each tile is sized by its label, so that more fit on a line.
  */
 export default function ChoiceGrid({
   label,
@@ -15,6 +16,7 @@ export default function ChoiceGrid({
   value,
   isMultiple = false,
   isClearable = false,
+  isCompact = false,
   minTileWidth = options[0]?.icon ? 136 : 120,
   onChange,
 }) {
@@ -45,7 +47,10 @@ export default function ChoiceGrid({
             label={option.label}
             icon={option.icon && isSelected ? "check-circle" : option.icon}
             isSelected={isSelected}
-            style={[styles.tile, { flexBasis: minTileWidth * fontScale }]}
+            style={[
+              styles.tile,
+              !isCompact && { flexBasis: minTileWidth * fontScale },
+            ]}
             onPress={() => onChange(getNextValue(option.value))}
           />
         );

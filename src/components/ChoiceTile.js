@@ -61,6 +61,6 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     backgroundColor: colors.primaryContainer,
   },
   content: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   centered: { textAlign: "center" },
 }));

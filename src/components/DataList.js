@@ -13,13 +13,15 @@ import SectionTitle from "./SectionTitle";
 /**
  * A virtualized card of rows with pull to refresh. Without `items` it shows a skeleton
  * (`isLoading`), then `error` with Retry, then `emptyState`. Consecutive items with the same
- * `getSectionTitle(item)` form a titled section. `header` and `footer` scroll with the rows.
+ * `getSectionTitle(item)` form a titled section, whose first item gives it `getSectionAction(item)`.
+ * `header` and `footer` scroll with the rows.
  */
 export default function DataList({
   items,
   renderRow,
   getKey = (item) => item.id,
   getSectionTitle = () => null,
+  getSectionAction = () => null,
   header,
   footer,
   emptyState,
@@ -44,6 +46,7 @@ export default function DataList({
         {isFirst && title && (
           <SectionTitle
             title={title}
+            action={getSectionAction(item)}
             style={[styles.sectionTitle, index > 0 && styles.laterSectionTitle]}
           />
         )}

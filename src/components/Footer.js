@@ -5,8 +5,8 @@ import { makeStyles, useTheme } from "~/theme";
 
 import ButtonRow from "./ButtonRow";
 
-/** Holds a screen's buttons above the keyboard and the safe area. The primary button is last. */
-export default function Footer({ children }) {
+/** Holds a screen's buttons above the keyboard and the safe area. The primary button is last. `notice` renders above them. */
+export default function Footer({ notice, children }) {
   const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -15,6 +15,7 @@ export default function Footer({ children }) {
     <View
       style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
     >
+      {notice}
       <ButtonRow>{children}</ButtonRow>
     </View>
   );
@@ -22,6 +23,7 @@ export default function Footer({ children }) {
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   footer: {
+    gap: spacing.md,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
     borderTopWidth: 1,

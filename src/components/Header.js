@@ -10,7 +10,14 @@ import Text from "./Text";
 export const MAX_HEADER_FONT_SCALE = 1.4;
 
 /** With `onBack`, the header of a pushed screen; without it, the larger header of a tab. `children` render below the title. */
-export default function Header({ title, subtitle, onBack, actions, children }) {
+export default function Header({
+  title,
+  subtitle,
+  maxLineCount = 2,
+  onBack,
+  actions,
+  children,
+}) {
   const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -31,7 +38,7 @@ export default function Header({ title, subtitle, onBack, actions, children }) {
             role="heading"
             variant={onBack ? "title" : "headline"}
             color="onHeader"
-            numberOfLines={2}
+            numberOfLines={maxLineCount}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
@@ -40,7 +47,7 @@ export default function Header({ title, subtitle, onBack, actions, children }) {
             <Text
               variant="caption"
               color="onHeaderVariant"
-              numberOfLines={2}
+              numberOfLines={maxLineCount}
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {subtitle}
