@@ -74,6 +74,11 @@ export function formatNeeds(needs) {
   return needs.map((need) => NEEDS[need].label).join(", ");
 }
 
+/** Returns "44.05207, -123.08675", which is precise to about a meter. */
+export function formatPosition({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
 /** Returns the first 8 hex digits of `caseId`, as in `7F3A-91C2`. The result is not unique. */
 export function formatCaseNumber(caseId) {
   return `${caseId.slice(0, 4)}-${caseId.slice(4, 8)}`.toUpperCase();

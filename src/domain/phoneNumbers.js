@@ -17,3 +17,8 @@ export function buildInternationalNumber(text, callingCode) {
 export function formatPhoneNumber(phoneNumber) {
   return phoneNumber.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, "($1) $2-$3");
 }
+
+/** Reports whether an E.164 number has 10 digits after +1, or 7 to 15 digits for other countries. */
+export function isCompletePhoneNumber(phoneNumber) {
+  return /^\+(1\d{10}|[2-9]\d{6,14})$/.test(phoneNumber);
+}
