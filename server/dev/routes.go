@@ -1,8 +1,8 @@
 package main
 
 import (
+	"fmt"
 	"io"
-	"log/slog"
 	"net/url"
 	"time"
 
@@ -36,7 +36,10 @@ type login struct {
 
 // newDevRoutes prints each message of the fake gateways to output.
 func newDevRoutes(output io.Writer) *devRoutes {
-	return &devRoutes{messages: &fake.MessageLog{Logger: slog.New(slog.NewTextHandler(output, nil))}}
+	printMessage := func(message fake.Message) {
+		fmt.Fprintf(output, "[%s to %s] %s\n", message.Channel, message.To, message.Body)
+	}
+	return &devRoutes{messages: &fake.MessageLog{OnMessage: printMessage}}
 }
 
 func (d *devRoutes) registerRoutes(router fiber.Router) {

@@ -2,7 +2,6 @@
 package fake
 
 import (
-	"log/slog"
 	"slices"
 	"sync"
 )
@@ -27,8 +26,8 @@ type Message struct {
 
 // MessageLog keeps the latest messages of the fake gateways. The zero value is ready to use.
 type MessageLog struct {
-	// Logger, when set, prints each message.
-	Logger *slog.Logger
+	// OnMessage, when set, is called with each message, one call at a time.
+	OnMessage func(Message)
 
 	mutex    sync.Mutex
 	messages []Message
@@ -48,11 +47,11 @@ func (l *MessageLog) ListMessages(recipient string) []Message {
 }
 
 func (l *MessageLog) appendMessage(message Message) {
-	if l.Logger != nil {
-		l.Logger.Info("fake gateway sent a message", "channel", message.Channel, "to", message.To, "body", message.Body)
-	}
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
+	if l.OnMessage != nil {
+		l.OnMessage(message)
+	}
 	l.messages = append(l.messages, message)
 	if len(l.messages) > maxMessageCount {
 		l.messages = l.messages[1:]

@@ -51,9 +51,7 @@ func (s *Service) ExportEntries(ctx context.Context, actor model.Actor, params a
 func (s *Service) streamEntries(ctx context.Context, filter entryFilter, rowCounts chan<- int, destination io.Writer) error {
 	defer s.activeExportCount.Add(-1)
 	if s.activeExportCount.Add(1) > maxActiveExportCount {
-		err := apperror.New(api.ErrorCodeRateLimited, "%d audit exports are already running", maxActiveExportCount)
-		err.RetryAfter = exportRetryDelay
-		return err
+		return apperror.NewRateLimited("too many audit exports are running", exportRetryDelay)
 	}
 	// The entry commits before any row is sent, so an interrupted download is logged too.
 	db := s.DB.WithContext(ctx)

@@ -57,6 +57,7 @@ func NewServer(handler *Handler, options Options) *Server {
 	}
 	router := newGuardedRouter(app, handler.Auth, options)
 	fiberapi.RegisterHandlers(router, fiberapi.NewStrictHandler(handler, nil))
+	router.Get("/websocket", handler.openWebSocket)
 	return &Server{app: app}
 }
 
