@@ -1,6 +1,7 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 
+import { RecordActivityContext } from "~/components/RecordActivityContext";
 import SheetHost from "~/components/SheetHost";
 import { useIsLocked } from "~/hooks/useIsLocked";
 import { useRuntime } from "~/hooks/useRuntime";
@@ -21,6 +22,17 @@ export default function LockGate({ children }) {
     setWasShown(true);
   }
 
+  // A hidden input must not keep the keyboard. The subscription runs before Unlock focuses its own field.
+  useEffect(
+    () =>
+      lock.subscribe((state, previousState) => {
+        if (state.isLocked && !previousState.isLocked) {
+          Keyboard.dismiss();
+        }
+      }),
+    [lock],
+  );
+
   function recordTouch() {
     lock.recordActivity();
     return false;
@@ -29,7 +41,9 @@ export default function LockGate({ children }) {
   return (
     <View style={styles.visible} onStartShouldSetResponderCapture={recordTouch}>
       <View style={isHidden ? styles.hidden : styles.visible}>
-        {wasShown && <SheetHost>{children}</SheetHost>}
+        <RecordActivityContext value={lock.recordActivity}>
+          {wasShown && <SheetHost>{children}</SheetHost>}
+        </RecordActivityContext>
       </View>
       {isHidden && (isLocked ? <Unlock /> : <EnableBiometrics />)}
     </View>

@@ -1,0 +1,55 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { useForm, useFormState } from "react-hook-form";
+
+import { isUnreachableError } from "~/network/ApiError";
+
+import { createSubmitHandler } from "../createSubmitHandler";
+
+/**
+ * Creates a form whose `submitForm` does nothing while a submission runs, because each one can count
+ * toward a lockout. An `invalid_code` response shows `invalidCodeMessage` on the field "code", or in
+ * FormError if the form has none. `submitErrorCode` is the code of the error that FormError shows.
+ */
+export function useAccountForm({
+  schema,
+  fieldMessages,
+  invalidCodeMessage,
+  onSubmit,
+  ...formOptions
+}) {
+  const form = useForm({ resolver: yupResolver(schema), ...formOptions });
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const submitErrorCode = errors.root?.submit?.type;
+
+  async function submitValues(values) {
+    try {
+      await onSubmit(values, form);
+    } catch (error) {
+      if (error.code !== "invalid_code") {
+        throw error;
+      }
+      form.setError(
+        "code" in values ? "code" : "root.submit",
+        { type: error.code, message: invalidCodeMessage },
+        { shouldFocus: true },
+      );
+    }
+  }
+
+  async function submitForm() {
+    if (!isSubmitting) {
+      await createSubmitHandler(form, submitValues, fieldMessages)();
+    }
+  }
+
+  return {
+    form,
+    submitForm,
+    submitErrorCode,
+    getSubmitButtonProps: (label) => ({
+      label: isUnreachableError({ code: submitErrorCode }) ? "Retry" : label,
+      isLoading: isSubmitting,
+      onPress: submitForm,
+    }),
+  };
+}
