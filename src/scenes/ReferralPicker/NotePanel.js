@@ -1,0 +1,57 @@
+import { View } from "react-native";
+
+import { MAX_HEADER_FONT_SCALE } from "~/components/Header";
+import Text from "~/components/Text";
+import { useAnnouncement } from "~/components/useAnnouncement";
+import TextField from "~/containers/fields/TextField";
+import FormError from "~/containers/FormError";
+import { MAX_REFERRAL_COUNT } from "~/domain/referrals";
+import { MAX_LENGTHS } from "~/domain/textRules";
+import { makeStyles, MIN_TOUCH_TARGET_SIZE } from "~/theme";
+
+const LIMIT_MESSAGE = `A case can have up to ${MAX_REFERRAL_COUNT} referrals.`;
+
+/** Sits above the Footer, because the end of a long directory is too far to scroll to. */
+export default function NotePanel({ isAtLimit }) {
+  const styles = useStyles();
+  useAnnouncement(isAtLimit && LIMIT_MESSAGE);
+
+  return (
+    <View style={styles.panel}>
+      <FormError />
+      {isAtLimit && (
+        <Text
+          variant="captionStrong"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {LIMIT_MESSAGE}
+        </Text>
+      )}
+      <TextField
+        isLabelHidden
+        multiline
+        name="note"
+        label="Note for the referral"
+        placeholder="Note for the referral (optional)"
+        maxLength={MAX_LENGTHS.note}
+        style={styles.input}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  // The panel covers the Footer's top border, so that both form one surface.
+  panel: {
+    zIndex: 1,
+    gap: spacing.sm,
+    marginBottom: -1,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  input: { minHeight: MIN_TOUCH_TARGET_SIZE, maxHeight: 96 },
+}));
