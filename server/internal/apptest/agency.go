@@ -77,33 +77,3 @@ func (a *Agency) ListAuditEntries(eventType api.AuditEventType) []model.AuditEnt
 	require.NoError(a.Server.T, a.Server.DB.Where("agency_id = ? AND event_type = ?", a.ID, eventType).Order("id").Find(&entries).Error)
 	return entries
 }
-
-// SignInUser signs user in on a new device.
-func (s *Server) SignInUser(user model.User) *Client {
-	s.T.Helper()
-	client := s.NewClient()
-	client.User = user
-	client.SignIn()
-	return client
-}
-
-// SignIn signs the client's user in with Password and an SMS code, and keeps the new token.
-func (c *Client) SignIn() api.Session {
-	c.T.Helper()
-	challenge := Decode[api.Challenge](c.SendCredentials(c.User.Email, Password))
-	session := Decode[api.Session](c.AnswerChallenge(challenge, c.Server.GetSMSCode(c.User.Phone)))
-	c.Token = session.Token
-	return session
-}
-
-// SendCredentials calls POST /auth/login.
-func (c *Client) SendCredentials(email, password string) *Response {
-	c.T.Helper()
-	return c.Post("/auth/login", api.Credentials{Email: email, Password: password})
-}
-
-// AnswerChallenge calls POST /auth/verify.
-func (c *Client) AnswerChallenge(challenge api.Challenge, code string) *Response {
-	c.T.Helper()
-	return c.Post("/auth/verify", api.ChallengeAnswer{ChallengeID: challenge.ChallengeID, Code: code})
-}

@@ -15,8 +15,8 @@ import (
 const maxTrivialLength = 3
 
 var (
-	// suffixPattern matches the digits and symbols that people append, such as "123" or "2027!".
-	suffixPattern    = regexp.MustCompile(`\PL{1,6}$`)
+	// suffixPattern matches the digits and symbols that people append, such as "123456789" or "2027!".
+	suffixPattern    = regexp.MustCompile(`(12345)?\PL{1,6}$`)
 	prefixPattern    = regexp.MustCompile(`^\d{1,6}`)
 	separatorRemover = strings.NewReplacer(" ", "", "-", "", "_", "", ".", "")
 	leetDecoder      = strings.NewReplacer("@", "a", "4", "a", "3", "e", "1", "i", "!", "i", "0", "o", "$", "s", "5", "s")
