@@ -59,6 +59,8 @@ func runServer(ctx context.Context, isTemporary bool) (err error) {
 		defer func() {
 			err = errors.Join(err, sandbox.DeleteRedisKeys(cleanupContext, application.Redis, options.Config.RedisNamespace))
 		}()
+	} else if err := prepareDemo(ctx, application); err != nil {
+		return err
 	}
 	fmt.Printf("Offramp dev server is listening on http://%s\n", listener.Addr())
 	return application.Serve(ctx, listener)
