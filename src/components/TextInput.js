@@ -1,10 +1,11 @@
-import { useState } from "react";
+import { use, useState } from "react";
 import { TextInput as NativeTextInput, View } from "react-native";
 
 import { makeStyles, MIN_TOUCH_TARGET_SIZE, useTheme } from "~/theme";
 
 import Icon from "./Icon";
 import InputOutline from "./InputOutline";
+import { RecordActivityContext } from "./RecordActivityContext";
 
 /** `label` is the accessible name. Autofill is off unless `autoComplete` is given. */
 export default function TextInput({
@@ -18,6 +19,7 @@ export default function TextInput({
 }) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
+  const recordActivity = use(RecordActivityContext);
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur() {
@@ -42,6 +44,7 @@ export default function TextInput({
         style={[styles.input, inputProps.multiline && styles.multiline, style]}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
+        onChange={() => recordActivity()}
         {...inputProps}
       />
       {trailing}

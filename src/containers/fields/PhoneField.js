@@ -1,10 +1,11 @@
-import { useState } from "react";
+import { use, useState } from "react";
 import { useController } from "react-hook-form";
 import PhoneInput from "react-native-phone-number-input";
 
 import FieldLayout from "~/components/FieldLayout";
 import Icon from "~/components/Icon";
 import InputOutline from "~/components/InputOutline";
+import { RecordActivityContext } from "~/components/RecordActivityContext";
 import {
   buildInternationalNumber,
   DEFAULT_CALLING_CODE,
@@ -29,6 +30,7 @@ export default function PhoneField({
     (value ?? "").replace(`+${DEFAULT_CALLING_CODE}`, ""),
   );
   const [callingCode, setCallingCode] = useState(DEFAULT_CALLING_CODE);
+  const recordActivity = use(RecordActivityContext);
   const [isFocused, setIsFocused] = useState(false);
 
   function updateNumber(nextText, nextCallingCode = DEFAULT_CALLING_CODE) {
@@ -61,12 +63,15 @@ export default function PhoneField({
           textInputProps={{
             ref,
             "aria-label": label,
+            "aria-invalid": Boolean(error),
             placeholder: "",
             autoComplete: "off",
             keyboardType: "phone-pad",
+            keyboardAppearance: dark ? "dark" : "light",
             selectionColor: colors.primary,
             onFocus: () => setIsFocused(true),
             onBlur: () => setIsFocused(false),
+            onChange: () => recordActivity(),
             ...inputProps,
           }}
           onChangeText={(nextText) => updateNumber(nextText, callingCode)}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { useRuntime } from "~/hooks/useRuntime";
+import { useDevice } from "~/hooks/useDevice";
 import { useUserData } from "~/hooks/useUserData";
 
 import { createAutosave } from "./createAutosave";
@@ -13,7 +13,7 @@ export function useAutosave(
   { getValues, subscribe },
   { id, discipline, savedAt },
 ) {
-  const { device, lock } = useRuntime();
+  const { appState } = useDevice();
   const { drafts } = useUserData();
   const [autosave] = useState(() =>
     createAutosave({
@@ -25,23 +25,19 @@ export function useAutosave(
 
   useEffect(() => {
     function handleValues({ type }) {
-      const isUserInput = type === "change";
-      if (isUserInput) {
-        lock.recordActivity();
-      }
-      // A GPS position alone does not make an untouched form a draft.
-      if (isUserInput || autosave.hasDraft()) {
+      // Only user input has this type, so a GPS position alone creates no draft.
+      if (type === "change" || autosave.hasDraft()) {
         autosave.recordChange();
       }
     }
 
     const cleanups = [
       subscribe({ formState: { values: true }, callback: handleValues }),
-      device.appState.subscribe(() => autosave.saveChanges()),
+      appState.subscribe(() => autosave.saveChanges()),
       autosave.startSaving(),
     ];
     return () => cleanups.forEach((runCleanup) => runCleanup());
-  }, [autosave, device, lock, subscribe]);
+  }, [appState, autosave, subscribe]);
 
   return autosave;
 }

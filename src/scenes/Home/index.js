@@ -7,6 +7,7 @@ import Header from "~/components/Header";
 import Screen from "~/components/Screen";
 import CaseRow from "~/containers/CaseRow";
 import NotificationBell from "~/containers/NotificationBell";
+import SessionExpiryBanner from "~/containers/SessionExpiryBanner";
 import SyncBanner from "~/containers/SyncBanner";
 import { joinDetails } from "~/domain/formatText";
 import { DISCIPLINES } from "~/domain/staffLabels";
@@ -86,6 +87,7 @@ export default function Home({ navigation }) {
       >
         {!isFirstUse && <WeeklyStats />}
       </Header>
+      <SessionExpiryBanner />
       <SyncBanner />
       <DataList
         items={items}
