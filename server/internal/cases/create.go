@@ -50,8 +50,8 @@ func (s *Service) CreateCases(ctx context.Context, actor model.Actor, payloads [
 		}
 		return rows.insertRows(tx)
 	})
-	if len(payloads) == 1 && database.IsUniqueViolation(err, "cases_pkey") {
-		return nil, s.classifyExistingCase(ctx, actor, payloads[0].ID)
+	if len(payloads) == 1 && database.IsAnyUniqueViolation(err) {
+		return nil, s.classifyViolation(ctx, actor, payloads[0].ID, err)
 	}
 	if err != nil {
 		return nil, fmt.Errorf("insert %d cases: %w", len(payloads), err)
@@ -114,13 +114,18 @@ func (s *Service) addCaseRows(rows *rowSet, actor model.Actor, record model.Case
 	}
 }
 
-func (s *Service) classifyExistingCase(ctx context.Context, actor model.Actor, caseID uuid.UUID) error {
+// classifyViolation returns violation itself if caseID is not stored, which leaves a receipt as its cause.
+func (s *Service) classifyViolation(ctx context.Context, actor model.Actor, caseID uuid.UUID, violation error) error {
 	var existingCase model.Case
-	if err := s.DB.WithContext(ctx).Select("created_by").Where("id = ?", caseID).Take(&existingCase).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Select("created_by").Where("id = ?", caseID).Find(&existingCase).Error; err != nil {
 		return fmt.Errorf("read creator of caseID=%s: %w", caseID, err)
 	}
-	if existingCase.CreatedBy == actor.UserID {
+	switch existingCase.CreatedBy {
+	case uuid.Nil:
+		return violation
+	case actor.UserID:
 		return ErrAlreadyStored
+	default:
+		return errIDInUse
 	}
-	return errIDInUse
 }

@@ -1,10 +1,12 @@
 package database
 
 import (
+	"errors"
 	"fmt"
 	"reflect"
 	"strings"
 
+	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 	"gorm.io/gorm/callbacks"
 	"gorm.io/gorm/clause"
@@ -34,4 +36,11 @@ func InsertAll(db *gorm.DB, rowSets ...any) error {
 		return nil
 	}
 	return db.Exec("WITH "+strings.Join(inserts, ", ")+" SELECT", arguments...).Error
+}
+
+// IsAnyUniqueViolation reports whether err violates some unique constraint. PostgreSQL runs the inserts
+// of InsertAll in an unspecified order, so rows that violate several constraints can fail on any of them.
+func IsAnyUniqueViolation(err error) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == uniqueViolationCode
 }
