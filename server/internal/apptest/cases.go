@@ -35,6 +35,11 @@ func (c *Client) BuildCase(edits ...CaseEdit) api.CasePayload {
 	return payload
 }
 
+// BuildAddendum returns a valid addendum with a new ID.
+func BuildAddendum(caseID uuid.UUID) api.AddendumPayload {
+	return api.AddendumPayload{ID: uuid.New(), CaseID: caseID, Text: "A sister is willing to be a contact."}
+}
+
 // SubmitCase sends the result of BuildCase and returns the stored case.
 func (c *Client) SubmitCase(edits ...CaseEdit) api.Case {
 	c.T.Helper()
