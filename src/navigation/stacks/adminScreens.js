@@ -1,3 +1,4 @@
+import OutcomeBreakdown from "~/scenes/OutcomeBreakdown";
 import ServiceForm from "~/scenes/ServiceForm";
 import TeamOutcomes from "~/scenes/TeamOutcomes";
 
@@ -14,5 +15,6 @@ export const ADMIN_SCREENS = {
   ]),
   ServiceForm,
   TeamOutcomes,
+  OutcomeBreakdown,
   ...ACCOUNT_SCREENS,
 };
