@@ -81,7 +81,7 @@ func (m headerMatcher) matchColumns(cells []string) map[string]int {
 func normalizeHeaderText(text string) string {
 	text, _, _ = strings.Cut(text, "(")
 	return strings.Map(func(character rune) rune {
-		if unicode.IsLetter(character) || unicode.IsDigit(character) {
+		if isAlphanumeric(character) {
 			return unicode.ToLower(character)
 		}
 		return -1

@@ -53,6 +53,7 @@ func TestFileVariantsGiveTheRowsOfTheCleanFile(t *testing.T) {
 		"tabs":                      "name\thours\tphone\nCafé, Inc.\t\t555-0100\nHarbor\t9 to 5\t988\n",
 		"title":                     "County services; updated May 2026,,\n\n" + cleanFile,
 		"title that names a column": "Program\n" + cleanFile,
+		"divider row":               cleanFile + "-----,---,---\n",
 		"empty rows":                "name,hours,phone\n\n,,\n\"Café, Inc.\",,555-0100\n , ,\nHarbor,9 to 5,988\n,,\n",
 		"letter case and synonyms":  "ORGANIZATION,Hours (local),Phone_Number\n\"Café, Inc.\",,555-0100\nHarbor,9 to 5,988\n",
 		"stray spaces":              " name , hours,phone \n \"Café, Inc.\" , ,555-0100\u00A0\nHarbor , 9 to 5 ,\"988\" \n",

@@ -7,6 +7,7 @@ import (
 	"iter"
 	"regexp"
 	"strings"
+	"unicode"
 
 	"offramp/server/api"
 )
@@ -24,7 +25,7 @@ func newRecordReader(text string, delimiter rune) *csv.Reader {
 	return reader
 }
 
-// parseRecords yields each non-empty record with the line on which it starts.
+// parseRecords yields each record that has text, with the line on which it starts.
 // A quote inside an unquoted cell is text.
 func parseRecords(text string, delimiter rune) iter.Seq2[int, []string] {
 	return func(yield func(int, []string) bool) {
@@ -37,7 +38,7 @@ func parseRecords(text string, delimiter rune) iter.Seq2[int, []string] {
 				return
 			}
 			line, _ := reader.FieldPos(0)
-			if joinCells(cells) != "" && !yield(line, cells) {
+			if hasText(cells) && !yield(line, cells) {
 				return
 			}
 		}
@@ -57,6 +58,15 @@ func checkQuotes(text string, delimiter rune) error {
 				"has a cell that starts with a quotation mark and does not end with one; close or remove it")
 		}
 	}
+}
+
+// hasText is false for empty cells and for a divider such as "-----".
+func hasText(cells []string) bool {
+	return strings.ContainsFunc(joinCells(cells), isAlphanumeric)
+}
+
+func isAlphanumeric(character rune) bool {
+	return unicode.IsLetter(character) || unicode.IsDigit(character)
 }
 
 func joinCells(cells []string) string {

@@ -20,7 +20,7 @@ func newRow(line int, cells []string, header header) Row {
 	row := Row{
 		Line:          line,
 		cellsByColumn: make(map[string]string, len(header.indexesByColumn)),
-		hasExtraCells: len(cells) > header.cellCount && joinCells(cells[header.cellCount:]) != "",
+		hasExtraCells: len(cells) > header.cellCount && hasText(cells[header.cellCount:]),
 	}
 	for columnName, index := range header.indexesByColumn {
 		if index < len(cells) {

@@ -77,6 +77,8 @@ func (h *Hub) ServeSocket(actor model.Actor, connection *websocket.Conn) {
 		return
 	}
 	defer h.removeSocket(actor.UserID, socket)
+	// This signal covers a change committed between the handshake and addSocket.
+	socket.queueSignal()
 	socket.readUntilClosed()
 }
 

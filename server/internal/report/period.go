@@ -11,7 +11,7 @@ import (
 
 const (
 	defaultDayCount = 30
-	maxYearCount    = 20
+	maxYearCount    = 200
 	minMonthCount   = 6
 )
 

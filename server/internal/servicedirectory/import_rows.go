@@ -2,7 +2,6 @@ package servicedirectory
 
 import (
 	"cmp"
-	"regexp"
 	"slices"
 	"strings"
 
@@ -37,7 +36,8 @@ var importColumns = []csvfile.Column{
 	{Name: "active", Synonyms: []string{"is active", "status"}},
 }
 
-var valueFormatting = regexp.MustCompile(`[^\pL\pN;]+`)
+// punctuationNormalizer makes "St. Mary’s" equal "St Mary's".
+var punctuationNormalizer = strings.NewReplacer("’", "'", "‘", "'", "“", `"`, "”", `"`, "–", "-", "—", "-", ".", " ", ",", " ")
 
 var inactiveValues = []string{"no", "n", "false", "0", "inactive", "closed", "temporarily closed", "defunct"}
 
@@ -49,17 +49,17 @@ type importedService struct {
 	service model.Service
 }
 
-// serviceKey identifies a service in an import, ignoring letter case and spacing.
+// serviceKey identifies a service in an import, ignoring letter case, spacing and typographic punctuation.
 type serviceKey struct {
 	name    string
 	address string
 }
 
 func buildServiceKey(name, address string) serviceKey {
-	return serviceKey{
-		name:    strings.ToLower(validation.SanitizeLine(name)),
-		address: strings.ToLower(validation.SanitizeLine(address)),
+	normalizeText := func(text string) string {
+		return strings.ToLower(validation.SanitizeLine(punctuationNormalizer.Replace(text)))
 	}
+	return serviceKey{name: normalizeText(name), address: normalizeText(address)}
 }
 
 // mergeRows returns the services of rows in file order, and an error for each skipped row.
@@ -93,8 +93,8 @@ func mergeRow(service model.Service, row csvfile.Row) (model.Service, []api.Fiel
 	applyInput(validator, &service, api.ServiceInput{
 		Name:       new(cmp.Or(service.Name, row.GetCell("name"))),
 		Categories: addDefaultCategory(categories),
-		Phone:      new(appendValue(service.Phone, strings.ReplaceAll(row.GetCell("phone"), "\n", valueSeparator))),
-		Hours:      new(appendValue(service.Hours, row.GetCell("hours"))),
+		Phone:      new(appendValues(service.Phone, strings.ReplaceAll(row.GetCell("phone"), "\n", valueSeparator))),
+		Hours:      new(appendValues(service.Hours, row.GetCell("hours"))),
 		Address:    new(cmp.Or(service.Address, row.GetCell("address"))),
 		Active:     new(service.Active || !slices.Contains(inactiveValues, strings.ToLower(row.GetCell("active")))),
 	})
@@ -109,18 +109,24 @@ func addDefaultCategory(categories []api.Need) []api.Need {
 	return categories
 }
 
-// appendValue adds value to list unless list holds it, ignoring letter case, spaces and punctuation.
-func appendValue(list, value string) string {
+// appendValues adds the semicolon-separated values of cell that list lacks, ignoring letter case, spaces and punctuation.
+func appendValues(list, cell string) string {
 	if list == "" {
-		return value
+		return cell
 	}
-	if value == "" || strings.Contains(normalizeList(list), normalizeList(value)) {
-		return list
+	isListed := map[string]bool{"": true}
+	for value := range strings.SplitSeq(list, ";") {
+		isListed[normalizeValue(value)] = true
 	}
-	return list + valueSeparator + value
+	values := []string{list}
+	for value := range strings.SplitSeq(cell, ";") {
+		if !isListed[normalizeValue(value)] {
+			values = append(values, strings.TrimSpace(value))
+		}
+	}
+	return strings.Join(values, valueSeparator)
 }
 
-// normalizeList delimits every value on both sides, so that 211 is not found inside 555-0211.
-func normalizeList(list string) string {
-	return ";" + valueFormatting.ReplaceAllString(strings.ToLower(list), "") + ";"
+func normalizeValue(value string) string {
+	return wordSeparator.ReplaceAllString(strings.ToLower(value), "")
 }
