@@ -20,6 +20,7 @@ import (
 const (
 	MaxFileBytes = 5 << 20
 	MaxRowCount  = 5000
+	maxLineBytes = 256 << 10
 )
 
 // textNormalizer unifies line endings, and drops the invisible characters that come with pasted
@@ -32,6 +33,9 @@ var textNormalizer = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\uFEFF", "",
 func ReadRows(file io.Reader, columns []Column) ([]Row, error) {
 	text, err := readText(file)
 	if err != nil {
+		return nil, err
+	}
+	if err := checkLines(text); err != nil {
 		return nil, err
 	}
 	matcher := newHeaderMatcher(columns)
@@ -78,15 +82,25 @@ func readText(file io.Reader) (string, error) {
 		return "", fmt.Errorf("decode CSV file: %w", err)
 	}
 	text := textNormalizer.Replace(strings.ToValidUTF8(string(decoded), string(utf8.RuneError)))
-	// U+FFFD stands for bytes that this decoder, or an earlier program, could not decode.
-	if index := strings.IndexAny(text, "\x00\uFFFD"); index >= 0 {
-		line := strings.Count(text[:index], "\n") + 1
-		return "", newLineError(api.ErrorCodeCSVInvalidEncoding, line, `is not valid UTF-8 text; save the file as "CSV UTF-8"`)
-	}
 	if strings.Trim(text, " \n"+delimiters) == "" {
 		return "", apperror.New(api.ErrorCodeCSVEmpty, "file is empty; add a header and one row per record")
 	}
 	return norm.NFC.String(text), nil
+}
+
+func checkLines(text string) error {
+	line := 0
+	for content := range strings.Lines(text) {
+		line++
+		// U+FFFD stands for bytes that readText, or an earlier program, could not decode.
+		if strings.ContainsAny(content, "\x00\uFFFD") {
+			return newLineError(api.ErrorCodeCSVInvalidEncoding, line, `is not valid UTF-8 text; save the file as "CSV UTF-8"`)
+		}
+		if len(content) > maxLineBytes {
+			return newLineError(api.ErrorCodeCSVMalformed, line, fmt.Sprintf("is longer than %d bytes; remove its unused columns", maxLineBytes))
+		}
+	}
+	return nil
 }
 
 func newLineError(code api.ErrorCode, line int, reason string) error {

@@ -81,6 +81,7 @@ func TestUnreadableFileNamesTheCauseAndLine(t *testing.T) {
 		"garbled earlier":      {"name\nCaf\uFFFD\n", api.ErrorCodeCSVInvalidEncoding, 2},
 		"workbook":             {"PK\x03\x04\x14\x00\x06\x00", api.ErrorCodeCSVInvalidEncoding, 1},
 		"unclosed quote":       {"name,phone\nA,1\n\"B,2\nC,3\n", api.ErrorCodeCSVMalformed, 3},
+		"very long line":       {"name\nA" + strings.Repeat(",", 300_000), api.ErrorCodeCSVMalformed, 2},
 		"no name column":       {"Title\nphone,hours\n988,24/7\n", api.ErrorCodeCSVMissingColumn, 2},
 		"no header":            {"Harbor,988\n", api.ErrorCodeCSVMissingColumn, 0},
 		"too many rows":        {"name\n" + strings.Repeat("A\n", csvfile.MaxRowCount+1), api.ErrorCodePayloadTooLarge, 0},

@@ -88,8 +88,12 @@ func mergeRows(rows []csvfile.Row) ([]*importedService, []api.ImportRowError) {
 
 // mergeRow adds the categories, phone and hours of row to service, which is zero for a first row.
 func mergeRow(service model.Service, row csvfile.Row) (model.Service, []api.FieldError) {
-	categories := mergeCategories(service.Categories, parseCategories(row.GetCell("categories")))
 	validator := row.NewValidator()
+	categoryText := validator.CheckText("categories", row.GetCell("categories"), validation.MaxNarrativeLength)
+	if validator.Err() != nil {
+		return service, validator.FieldErrors()
+	}
+	categories := mergeCategories(service.Categories, parseCategories(categoryText))
 	applyInput(validator, &service, api.ServiceInput{
 		Name:       new(cmp.Or(service.Name, row.GetCell("name"))),
 		Categories: addDefaultCategory(categories),
