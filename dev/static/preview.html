@@ -13,8 +13,13 @@
         margin: 0;
         overflow: hidden;
       }
+      body {
+        background: #8891a0;
+      }
       #root {
         display: flex;
+        max-width: 430px;
+        margin: auto;
       }
     </style>
   </head>
