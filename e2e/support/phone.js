@@ -21,6 +21,8 @@ export async function installApp(page, deviceState) {
     const fileName = pathname === "/" ? "index.html" : decodeURI(pathname);
     return route.fulfill({ path: path.join(PREVIEW_DIRECTORY, fileName) });
   });
+  // Chromium treats such a page as public, so its WebSocket needs this permission.
+  await page.context().grantPermissions(["local-network-access"]);
   await setDisplay(page, REGULAR_DISPLAY);
   await launchApp(page, { ...TEST_DEVICE_STATE, ...deviceState });
 }
