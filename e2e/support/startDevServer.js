@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { openSync, readFileSync } from "node:fs";
+import { mkdirSync, openSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { BUILD_DIRECTORY } from "../../scripts/commands";
@@ -14,33 +14,48 @@ const LOG_PATH = path.join(BUILD_DIRECTORY, "dev-server.log");
 
 /**
  * Starts the dev server on a free port, with a new database and Redis namespace.
- * The server deletes both when `stopServer` is called.
+ * The server deletes both when `stopServer` is called. `overrides` replaces environment variables.
+ * `executablePath` and `spawnOptions` can start another instance on the same database.
  */
-export async function startDevServer() {
+export async function startDevServer(overrides = {}) {
+  const environment = {
+    ...process.env,
+    DATABASE_URL: process.env.TEST_DATABASE_URL,
+    REDIS_URL: process.env.TEST_REDIS_URL,
+    ...overrides,
+  };
   const namespace = `offramp_e2e_${randomBytes(6).toString("hex")}`;
   const port = await findFreePort();
   const apiUrl = `http://127.0.0.1:${port}`;
+  mkdirSync(BUILD_DIRECTORY, { recursive: true });
   const logFile = openSync(LOG_PATH, "w");
 
-  const server = spawnDevServer(["-temporary"], {
+  const spawnOptions = {
     stdio: ["ignore", logFile, logFile],
     env: {
-      ...process.env,
+      ...environment,
       HOST: "127.0.0.1",
       PORT: port,
-      DATABASE_URL: getDatabaseUrl(namespace),
+      DATABASE_URL: getDatabaseUrl(environment, namespace),
       REDIS_NAMESPACE: namespace,
     },
-  });
+  };
+  const server = spawnDevServer(["-temporary"], spawnOptions);
   if (!(await waitUntilServing(server, `${apiUrl}/healthz`))) {
     throw new Error(`The dev server exited:\n${readFileSync(LOG_PATH)}`);
   }
-  return { apiUrl, stopServer: () => stopProcess(server) };
+  return {
+    apiUrl,
+    executablePath: server.spawnfile,
+    spawnOptions,
+    logPath: LOG_PATH,
+    stopServer: () => stopProcess(server),
+  };
 }
 
 /** Returns the address of the database `name` on the PostgreSQL server of DATABASE_URL. */
-function getDatabaseUrl(name) {
-  const url = new URL(process.env.DATABASE_URL ?? "postgres:///");
+function getDatabaseUrl(environment, name) {
+  const url = new URL(environment.DATABASE_URL ?? "postgres:///");
   url.pathname = `/${name}`;
   return url.href;
 }
