@@ -2,6 +2,7 @@ import {
   AGE_RANGES,
   DISPOSITIONS,
   formatNeeds,
+  formatPosition,
   RISK_LEVEL_LABELS,
   RISK_TYPES,
 } from "./caseLabels";
@@ -37,14 +38,14 @@ function listTemplateAnswers(caseRecord, section) {
 }
 
 function listEncounterAnswers(caseRecord) {
-  const { lat, lng, createdByName, teamName, discipline } = caseRecord;
+  const { lat, createdByName, teamName, discipline } = caseRecord;
   return [
     { label: "Time", value: formatDateTime(caseRecord.encounterAt) },
     { label: "Incident number", value: caseRecord.incidentNumber },
     { label: "Location", value: caseRecord.locationNote },
     {
       label: "GPS",
-      value: lat === null ? "" : `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+      value: lat === null ? "" : formatPosition(caseRecord),
     },
     {
       label: "Recorded by",

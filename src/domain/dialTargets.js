@@ -5,11 +5,11 @@ const NUMBER_FORMATS = {
   northAmerican: String.raw`(?:\+?1${SEPARATOR})?\(?\d(?: ?\d){2}${SEPARATOR}\d{3}${SEPARATOR}(?:\d{4}|[A-Z]{4})`,
   international: String.raw`\+\d(?:${SEPARATOR}\d){7,14}`,
   local: String.raw`\d{3}${SEPARATOR}\d{4}`,
-  shortCode: String.raw`(?:[2-9]-?1-?1|9-?8-?8)`,
+  shortCode: String.raw`(?:[2-9]-?1-?1|9-?8-?8)(?![-.]\d)`,
 };
 
 const NUMBER_PATTERN = new RegExp(
-  String.raw`(?<![\d-])(${Object.values(NUMBER_FORMATS).join("|")})(?!\d)` +
+  String.raw`(?<!\d-?)(${Object.values(NUMBER_FORMATS).join("|")})(?!\d)` +
     String.raw`(?:[\s,]*(?:(?:[Ee]xt(?:ension)?|EXT|[Xx#])[\s.:]*)(\d+))?`,
   "g",
 );
@@ -51,4 +51,12 @@ export function parseDialTargets(phoneText) {
       (target, index, targets) =>
         targets.findIndex(({ url }) => url === target.url) === index,
     );
+}
+
+/** Returns `phoneText`, shortened to "555-0142 and 2 more" if it holds several numbers. */
+export function formatPhoneSummary(phoneText) {
+  const [firstTarget, ...otherTargets] = parseDialTargets(phoneText);
+  return otherTargets.length > 0
+    ? `${firstTarget.label} and ${otherTargets.length} more`
+    : phoneText;
 }

@@ -36,7 +36,9 @@ export default function CaseBanner({
     return (
       <Banner
         icon="cloud-off-outline"
-        message="Saved on this phone. Waiting to send."
+        message={
+          isOnline ? "Waiting to send." : "Offline. Saved on this phone."
+        }
         onPress={openSyncStatus}
       />
     );

@@ -3,6 +3,7 @@ import { useState } from "react";
 import BottomSheet from "~/components/BottomSheet";
 import ListRow from "~/components/ListRow";
 import RowGroup from "~/components/RowGroup";
+import TagRow from "~/components/TagRow";
 
 import OutcomeForm from "./OutcomeForm";
 import OutcomeTag from "./OutcomeTag";
@@ -35,9 +36,12 @@ export default function OutcomeSheet({ caseRecord, onDismiss }) {
             key={referral.id}
             hasChevron
             title={referral.serviceName}
-            trailing={<OutcomeTag outcome={referral.outcome} />}
             onPress={() => setChosenReferral(referral)}
-          />
+          >
+            <TagRow>
+              <OutcomeTag outcome={referral.outcome} />
+            </TagRow>
+          </ListRow>
         ))}
       </RowGroup>
     </BottomSheet>

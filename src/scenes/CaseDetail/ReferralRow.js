@@ -4,12 +4,13 @@ import { Divider } from "react-native-paper";
 import Tag from "~/components/Tag";
 import Text from "~/components/Text";
 import CallButton from "~/containers/CallButton";
+import { formatPhoneSummary } from "~/domain/dialTargets";
 import { makeStyles } from "~/theme";
 
 import NoteBox from "./NoteBox";
 import OutcomeTag from "./OutcomeTag";
 
-export default function ReferralRow({ referral, hasDivider }) {
+export default function ReferralRow({ referral, isCaseQueued, hasDivider }) {
   const styles = useStyles();
   const { serviceName, servicePhone, outcome, note, isPending } = referral;
 
@@ -28,10 +29,10 @@ export default function ReferralRow({ referral, hasDivider }) {
                   color="onSurfaceVariant"
                   style={styles.phone}
                 >
-                  {servicePhone}
+                  {formatPhoneSummary(servicePhone)}
                 </Text>
               )}
-              {isPending && (
+              {isPending && !isCaseQueued && (
                 <Tag label="Not sent yet" icon="cloud-upload-outline" />
               )}
             </View>

@@ -8,7 +8,7 @@ import ReferralRow from "./ReferralRow";
 
 export default function ReferralsCard({ caseRecord }) {
   const navigation = useNavigation();
-  const { id: caseId, consent, referrals } = caseRecord;
+  const { id: caseId, status, consent, referrals } = caseRecord;
 
   return (
     <Card
@@ -40,6 +40,7 @@ export default function ReferralsCard({ caseRecord }) {
         <ReferralRow
           key={referral.id}
           referral={referral}
+          isCaseQueued={status === "queued"}
           hasDivider={index > 0}
         />
       ))}

@@ -5,7 +5,7 @@ import Header from "~/components/Header";
 import Screen from "~/components/Screen";
 import ScrollContent from "~/components/ScrollContent";
 import DebouncedSearchBar from "~/containers/DebouncedSearchBar";
-import StaleDataBanner from "~/containers/StaleDataBanner";
+import QueryBanner from "~/containers/QueryBanner";
 import { countCodePoints } from "~/domain/textRules";
 import { useCurrentSummaries } from "~/hooks/useCurrentSummaries";
 import { usePagedQuery } from "~/hooks/usePagedQuery";
@@ -26,13 +26,7 @@ function SearchResults({ query, onOpenCase }) {
 
   return (
     <>
-      {list.firstPage && list.error && (
-        <StaleDataBanner
-          isOffline={list.error.code === "offline"}
-          updatedAt={list.updatedAt}
-          onRetry={list.refresh}
-        />
-      )}
+      <QueryBanner query={list} />
       <SummaryList
         list={list}
         rows={rows}

@@ -1,4 +1,4 @@
-import DataList from "~/components/DataList";
+import PagedList from "~/containers/PagedList";
 import { useCurrentTime } from "~/hooks/useCurrentTime";
 
 import SummaryRow from "./SummaryRow";
@@ -8,7 +8,8 @@ export default function SummaryList({ list, rows, onOpenCase, ...listProps }) {
   const now = useCurrentTime();
 
   return (
-    <DataList
+    <PagedList
+      query={list}
       items={rows}
       renderRow={(summary) => (
         <SummaryRow
@@ -17,11 +18,6 @@ export default function SummaryList({ list, rows, onOpenCase, ...listProps }) {
           onPress={() => onOpenCase(summary.id)}
         />
       )}
-      isLoading={list.isLoading}
-      isLoadingMore={list.isLoadingMore}
-      error={list.firstPage ? null : list.error}
-      onRefresh={list.refresh}
-      onEndReached={list.error ? undefined : list.loadMore}
       {...listProps}
     />
   );

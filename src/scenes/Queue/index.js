@@ -6,8 +6,8 @@ import IconButton from "~/components/IconButton";
 import Screen from "~/components/Screen";
 import { useHardwareBack } from "~/components/useHardwareBack";
 import ConflictNotice from "~/containers/ConflictNotice";
+import QueryBanner from "~/containers/QueryBanner";
 import SessionExpiryBanner from "~/containers/SessionExpiryBanner";
-import StaleDataBanner from "~/containers/StaleDataBanner";
 import SyncBanner from "~/containers/SyncBanner";
 import { joinDetails } from "~/domain/formatText";
 import { formatRecentTime } from "~/domain/formatTime";
@@ -65,11 +65,7 @@ export default function Queue({ navigation }) {
       />
       <SessionExpiryBanner />
       {isStale && unsyncedCount === 0 ? (
-        <StaleDataBanner
-          isOffline={!isOnline}
-          updatedAt={list.updatedAt}
-          onRetry={list.refresh}
-        />
+        <QueryBanner query={list} />
       ) : (
         <SyncBanner />
       )}

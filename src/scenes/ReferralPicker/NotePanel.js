@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { MAX_HEADER_FONT_SCALE } from "~/components/Header";
 import Text from "~/components/Text";
@@ -7,17 +7,16 @@ import TextField from "~/containers/fields/TextField";
 import FormError from "~/containers/FormError";
 import { MAX_REFERRAL_COUNT } from "~/domain/referrals";
 import { MAX_LENGTHS } from "~/domain/textRules";
-import { makeStyles, MIN_TOUCH_TARGET_SIZE } from "~/theme";
+import { MIN_TOUCH_TARGET_SIZE } from "~/theme";
 
 const LIMIT_MESSAGE = `A case can have up to ${MAX_REFERRAL_COUNT} referrals.`;
 
-/** Sits above the Footer, because the end of a long directory is too far to scroll to. */
+/** Belongs in the Footer, because the end of a long directory is too far to scroll to. */
 export default function NotePanel({ isAtLimit }) {
-  const styles = useStyles();
   useAnnouncement(isAtLimit && LIMIT_MESSAGE);
 
   return (
-    <View style={styles.panel}>
+    <>
       <FormError />
       {isAtLimit && (
         <Text
@@ -35,23 +34,14 @@ export default function NotePanel({ isAtLimit }) {
         label="Note for the referral"
         placeholder="Note for the referral (optional)"
         maxLength={MAX_LENGTHS.note}
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
         style={styles.input}
       />
-    </View>
+    </>
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
-  // The panel covers the Footer's top border, so that both form one surface.
-  panel: {
-    zIndex: 1,
-    gap: spacing.sm,
-    marginBottom: -1,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.outlineVariant,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   input: { minHeight: MIN_TOUCH_TARGET_SIZE, maxHeight: 96 },
-}));
+});

@@ -66,9 +66,12 @@ export default function ReferralForm({
           isLoading={isLoading}
           selection={selection}
         />
-        {selectedCount > 0 && <NotePanel isAtLimit={selection.isAtLimit} />}
         {canRefer ? (
-          <Footer>
+          <Footer
+            notice={
+              selectedCount > 0 && <NotePanel isAtLimit={selection.isAtLimit} />
+            }
+          >
             <Button
               label={isAfterSubmit ? "Skip" : "Cancel"}
               variant="tonal"

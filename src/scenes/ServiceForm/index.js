@@ -62,7 +62,6 @@ export default function ServiceForm({ navigation, route }) {
           onBack={navigation.goBack}
         />
         <ScrollContent>
-          <FormError />
           <ServiceFields />
           {service && (
             <Button
@@ -73,7 +72,7 @@ export default function ServiceForm({ navigation, route }) {
             />
           )}
         </ScrollContent>
-        <Footer>
+        <Footer notice={<FormError />}>
           <Button
             label="Save service"
             isLoading={form.formState.isSubmitting}

@@ -1,9 +1,9 @@
 import { useState } from "react";
 
 import Button from "~/components/Button";
-import Footer from "~/components/Footer";
 import Header from "~/components/Header";
 import Screen from "~/components/Screen";
+import TabFooter from "~/components/TabFooter";
 import NotificationBell from "~/containers/NotificationBell";
 import ServiceList from "~/containers/services/ServiceList";
 import SyncBanner from "~/containers/SyncBanner";
@@ -63,7 +63,7 @@ export default function Services({ navigation }) {
         )}
       />
       {isAdmin && hasServices && (
-        <Footer>
+        <TabFooter>
           <Button
             label="Import"
             icon="file-upload-outline"
@@ -71,7 +71,7 @@ export default function Services({ navigation }) {
             onPress={importServices}
           />
           <Button label="Add service" icon="plus" onPress={addService} />
-        </Footer>
+        </TabFooter>
       )}
       {openedService && (
         <ServiceSheet
