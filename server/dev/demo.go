@@ -16,10 +16,11 @@ func prepareDemo(ctx context.Context, application *app.App) error {
 	err := application.DB.WithContext(ctx).Model(&model.User{}).Where("email = ?", demo.Logins[0].Email).Count(&loginCount).Error
 	if err == nil && loginCount == 0 {
 		fmt.Println("Creating the demo agency...")
-		err = demo.Seed(ctx, application, fixture.GetPasswordHash())
+		// Seeding takes many transactions, so an interrupt must not stop it half way.
+		err = demo.Seed(context.WithoutCancel(ctx), application, fixture.GetPasswordHash())
 	}
 	if err != nil {
-		return fmt.Errorf("seed the demo agency: %w", err)
+		return fmt.Errorf("seed the demo agency: %w\nDrop the database before the next start", err)
 	}
 
 	fmt.Printf("\nTest logins, all with the password %s\n", fixture.Password)

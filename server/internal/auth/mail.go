@@ -39,7 +39,7 @@ func buildInvitationContent(agencyName, code string) mailContent {
 			"Install Offramp on your phone, then open this email there to choose a password and set up two-step sign-in.",
 		LinkLabel:       "Accept invitation",
 		Link:            htmltemplate.URL("offramp://invitation?code=" + code),
-		CodeInstruction: "If the link doesn't open, choose the invitation option on Offramp's sign-in screen and enter this code:",
+		CodeInstruction: `If the link doesn't open, tap "I have an invitation" in Offramp and enter this code:`,
 		Code:            code,
 		Footnote:        "This invitation works once and expires in 7 days. If you need a new one, or weren't expecting it, contact your agency's Offramp admin.",
 	}

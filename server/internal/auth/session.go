@@ -24,7 +24,8 @@ func (s *Service) RevokeSession(ctx context.Context, actor model.Actor) error {
 		if err := tx.Model(&model.Session{}).Where("id = ?", actor.SessionID).Update("revoked_at", now).Error; err != nil {
 			return err
 		}
-		if err := notification.DeleteRegistration(tx, actor); err != nil {
+		// A newer session on the same device may have registered already, and keeps its registration.
+		if err := tx.Where("session_id = ?", actor.SessionID).Delete(&model.PushRegistration{}).Error; err != nil {
 			return err
 		}
 		return audit.Record(tx, audit.NewEntry(actor, api.AuditEventTypeSignedOut, now))

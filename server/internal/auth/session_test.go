@@ -11,6 +11,7 @@ import (
 
 	"offramp/server/api"
 	"offramp/server/internal/apptest"
+	"offramp/server/internal/model"
 )
 
 func TestProfileTakesTheDisciplineFromTheTeam(t *testing.T) {
@@ -56,6 +57,22 @@ func TestLogoutRevokesOnlyTheCallersSession(t *testing.T) {
 	agency.Police.Get("/me").RequireStatus(http.StatusUnauthorized).RequireError(api.ErrorCodeSessionRevoked)
 	otherDevice.Get("/me").RequireStatus(http.StatusOK)
 	assert.Len(t, agency.ListAuditEntries(api.AuditEventTypeSignedOut), 1)
+}
+
+func TestLogoutDeletesOnlyThePushRegistrationOfItsOwnSession(t *testing.T) {
+	t.Parallel()
+	responder := apptest.NewAgency(t).Police
+	earlierSession := *responder
+	responder.SignIn()
+	responder.Put("/devices", api.DeviceRegistration{}).RequireStatus(http.StatusNoContent)
+	listRegistrationsAfterLogout := func(client *apptest.Client) (registrations []model.PushRegistration) {
+		client.Post("/auth/logout", nil).RequireStatus(http.StatusNoContent)
+		require.NoError(t, client.Server.DB.Find(&registrations).Error)
+		return registrations
+	}
+
+	assert.Len(t, listRegistrationsAfterLogout(&earlierSession), 1)
+	assert.Empty(t, listRegistrationsAfterLogout(responder))
 }
 
 func TestDeactivationAndRevocationTakePrecedenceOverExpiry(t *testing.T) {

@@ -5,7 +5,6 @@ package httpapi
 import (
 	"log/slog"
 
-	"offramp/server/api/fiberapi"
 	"offramp/server/internal/agency"
 	"offramp/server/internal/audit"
 	"offramp/server/internal/auth"
@@ -20,8 +19,6 @@ import (
 
 // Handler implements the operations of openapi.yaml. accessRules has authorized the caller's role before a method runs.
 type Handler struct {
-	fiberapi.StrictServerInterface
-
 	Agency        *agency.Service
 	Audit         *audit.Service
 	Auth          *auth.Service
