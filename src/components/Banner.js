@@ -8,17 +8,21 @@ import Icon from "./Icon";
 import Text from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 
-/** An announced, pressable status line that spans the screen below the Header. */
+/**
+ * A pressable status line that spans the screen below the Header. A `message` that changes with the
+ * clock needs a constant `announcement`, or the screen reader repeats it every minute.
+ */
 export default function Banner({
   icon,
   tone = "yellow",
   message,
+  announcement = message,
   actionLabel,
   onPress,
 }) {
   const styles = useStyles();
   const { background, foreground } = useTheme().tones[tone];
-  useAnnouncement(message);
+  useAnnouncement(announcement);
 
   return (
     <View style={{ backgroundColor: background }}>

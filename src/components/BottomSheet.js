@@ -4,7 +4,6 @@ import {
   Easing,
   Keyboard,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from "react-native";
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { makeStyles, useTheme } from "~/theme";
 
+import FormScrollView from "./FormScrollView";
 import IconButton from "./IconButton";
 import { useSheetRegistration } from "./SheetHost";
 import Text from "./Text";
@@ -79,10 +79,7 @@ export default function BottomSheet({
         <Animated.View
           style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView contentContainerStyle={styles.content}>
             <View style={styles.titleRow}>
               <View style={styles.titles}>
                 <Text role="heading" variant="headline">
@@ -101,7 +98,7 @@ export default function BottomSheet({
               />
             </View>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </View>

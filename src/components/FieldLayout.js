@@ -50,6 +50,6 @@ export default function FieldLayout({
 
 const useStyles = makeStyles(({ spacing }) => ({
   field: { gap: 6 },
-  error: { flexDirection: "row", gap: spacing.xs },
+  error: { flexDirection: "row", gap: 6, marginBottom: spacing.xs },
   errorMessage: { flex: 1 },
 }));

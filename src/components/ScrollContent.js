@@ -1,7 +1,8 @@
-import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { makeStyles, useTheme } from "~/theme";
+
+import FormScrollView from "./FormScrollView";
 
 /** The padded, scrolling body of a screen, with a gap between its children. */
 export default function ScrollContent({
@@ -13,9 +14,8 @@ export default function ScrollContent({
   const insets = useSafeAreaInsets();
 
   return (
-    <ScrollView
+    <FormScrollView
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,
         { paddingBottom: insets.bottom + spacing.lg },

@@ -35,6 +35,7 @@ function getBannerProps(syncStatus, now) {
   const problem = isOnline ? "Could not sync." : "Offline.";
   return {
     icon,
+    announcement: problem,
     message: lastSyncedAt
       ? `${problem} Updated ${formatTimeAgo(lastSyncedAt, now)}.`
       : problem,

@@ -15,6 +15,7 @@ const ERROR_MESSAGES = {
   validation_failed:
     "Some details were not accepted. Check them and try again.",
   payload_too_large: "This is too large to send.",
+  export_truncated: "The download stopped before the end. Try again.",
   unauthenticated: "Sign in again to continue.",
   session_expired: "Your 12-hour session has ended. Sign in again.",
   session_revoked: "You were signed out. Sign in again.",

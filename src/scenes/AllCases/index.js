@@ -13,7 +13,7 @@ import SyncBanner from "~/containers/SyncBanner";
 import { formatCount, formatNumber } from "~/domain/formatText";
 import { formatDay, formatTimeOfDay } from "~/domain/formatTime";
 import { useCases } from "~/hooks/useCases";
-import { useFirstSyncError } from "~/hooks/useFirstSyncError";
+import { useDownloadError } from "~/hooks/useDownloadError";
 import { useUserData } from "~/hooks/useUserData";
 
 import { CASE_FILTERS, filterCases } from "./filterCases";
@@ -30,7 +30,7 @@ function formatMatchCount(matchCount, caseCount) {
 export default function AllCases({ navigation }) {
   const { sync } = useUserData();
   const { cases, isLoading } = useCases();
-  const error = useFirstSyncError();
+  const error = useDownloadError();
   const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
   const appliedCriteria = useDeferredValue(criteria);
   const matches = useMemo(
@@ -105,7 +105,7 @@ export default function AllCases({ navigation }) {
         header={hasCases && filters}
         emptyState={emptyState}
         isLoading={isLoading}
-        error={error}
+        error={hasCases ? null : error}
         onRefresh={sync.syncNow}
       />
     </Screen>

@@ -16,6 +16,12 @@ import { useUserData } from "~/hooks/useUserData";
 import SectionProgress from "./SectionProgress";
 import { useFormExit } from "./useFormExit";
 
+function formatSaveStatus(savedAt, now) {
+  return savedAt
+    ? `draft saved ${formatTimeAgo(savedAt, now)}`
+    : "saves as you go";
+}
+
 /** The form's title, save status and progress, and the two ways to leave it: back and discard. */
 export default function AssessmentHeader({ draft, autosave }) {
   const { drafts } = useUserData();
@@ -39,7 +45,7 @@ export default function AssessmentHeader({ draft, autosave }) {
         title={draft.rejection ? "Fix assessment" : "New assessment"}
         subtitle={joinDetails(
           DISCIPLINES[draft.discipline].label,
-          savedAt && !error && `draft saved ${formatTimeAgo(savedAt, now)}`,
+          !error && formatSaveStatus(savedAt, now),
         )}
         actions={
           <IconButton

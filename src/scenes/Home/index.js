@@ -13,7 +13,7 @@ import { joinDetails } from "~/domain/formatText";
 import { DISCIPLINES } from "~/domain/staffLabels";
 import { useCases } from "~/hooks/useCases";
 import { useDrafts } from "~/hooks/useDrafts";
-import { useFirstSyncError } from "~/hooks/useFirstSyncError";
+import { useDownloadError } from "~/hooks/useDownloadError";
 import { useNotificationPermission } from "~/hooks/useNotificationPermission";
 import { useRuntime } from "~/hooks/useRuntime";
 import { useUser } from "~/hooks/useUser";
@@ -53,7 +53,7 @@ export default function Home({ navigation }) {
   const { sync, queryClient } = useUserData();
   const drafts = useDrafts();
   const { cases, isLoading } = useCases();
-  const error = useFirstSyncError();
+  const error = useDownloadError();
   useNotificationPermissionRequest();
 
   const items = [...drafts, ...cases.slice(0, RECENT_CASE_COUNT)];

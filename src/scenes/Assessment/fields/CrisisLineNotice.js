@@ -2,21 +2,15 @@ import { useWatch } from "react-hook-form";
 
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
-import { useSnackbar } from "~/components/SnackbarHost";
 import { HIGH_RISK_SCORE } from "~/domain/caseLabels";
-import { useDevice } from "~/hooks/useDevice";
+import { useDialer } from "~/hooks/useDialer";
+
+const CRISIS_LINE = { url: "tel:988", label: "988" };
 
 /** Offers a call to 988 while the suicide risk is high. */
 export default function CrisisLineNotice() {
-  const { links } = useDevice();
-  const showSnackbar = useSnackbar();
+  const dialTarget = useDialer();
   const riskScore = useWatch({ name: "riskSuicide", exact: true });
-
-  async function callCrisisLine() {
-    if (!(await links.openUrl("tel:988"))) {
-      showSnackbar("This device cannot make calls. Dial 988 on a phone.");
-    }
-  }
 
   if (riskScore !== HIGH_RISK_SCORE) {
     return null;
@@ -31,7 +25,7 @@ export default function CrisisLineNotice() {
         label="Call 988"
         icon="phone"
         variant="danger"
-        onPress={callCrisisLine}
+        onPress={() => dialTarget(CRISIS_LINE)}
       />
     </Notice>
   );

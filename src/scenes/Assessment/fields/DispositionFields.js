@@ -13,7 +13,7 @@ export default function DispositionFields({ draft }) {
       isLabelHidden
       name="disposition"
       label="Disposition"
-      hint={`Diverted means given help ${diversionDescription}.`}
+      hint={`“Diverted” means help ${diversionDescription}.`}
       options={DISPOSITION_OPTIONS}
     />
   );

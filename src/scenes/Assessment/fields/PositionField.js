@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 
 import Button from "~/components/Button";
-import Notice from "~/components/Notice";
+import { useAnnouncement } from "~/components/useAnnouncement";
 import { hasPosition } from "~/domain/assessmentSections";
 import { formatPosition } from "~/domain/caseLabels";
 import { formatNumber, joinDetails } from "~/domain/formatText";
@@ -11,20 +11,10 @@ import ValueRow from "./ValueRow";
 
 const FEET_PER_METER = 3.281;
 
-const FAILURES = {
-  denied: {
-    summary: "Not allowed",
-    advice: "Describe the location below, or allow Offramp to use it.",
-  },
-  disabled: {
-    summary: "Location is off",
-    advice:
-      "Describe the location below, or turn on Location in this phone's settings.",
-  },
-  timeout: {
-    summary: "No GPS signal",
-    advice: "Describe the location below, or try again outdoors.",
-  },
+const FAILURE_LABELS = {
+  denied: "Not allowed",
+  disabled: "Location is off",
+  timeout: "No GPS signal",
 };
 
 function formatAccuracy(accuracyMeters) {
@@ -35,6 +25,8 @@ export default function PositionField({ shouldLocateOnMount }) {
   const [lat, lng] = useWatch({ name: ["lat", "lng"], exact: true });
   const request = usePositionRequest(shouldLocateOnMount);
   const { status, accuracyMeters } = request;
+  const failureLabel = FAILURE_LABELS[status];
+  useAnnouncement(failureLabel && `GPS position: ${failureLabel}`);
 
   if (hasPosition({ lat, lng })) {
     return (
@@ -64,22 +56,21 @@ export default function PositionField({ shouldLocateOnMount }) {
     );
   }
 
-  const failure = FAILURES[status];
   return (
     <>
       <ValueRow
         icon="crosshairs-off"
-        tone={failure ? "yellow" : "gray"}
+        tone={failureLabel ? "yellow" : "gray"}
         label="GPS position"
-        value={failure?.summary ?? "Not recorded"}
+        value={failureLabel ?? "Not recorded"}
+        hint="Add a location note."
         action={{
           icon: "refresh",
           label: "Use current GPS position",
           onPress: request.requestPosition,
         }}
       />
-      {failure && <Notice tone="yellow" message={failure.advice} />}
-      {failure && status !== "timeout" && (
+      {failureLabel && status !== "timeout" && (
         <Button
           label="Open phone settings"
           icon="cog-outline"

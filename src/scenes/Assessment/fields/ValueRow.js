@@ -12,6 +12,7 @@ export default function ValueRow({
   tone,
   label,
   value,
+  hint,
   isLoading = false,
   action,
 }) {
@@ -25,6 +26,7 @@ export default function ValueRow({
           {label}
         </Text>
         <Text variant="bodyStrong">{value}</Text>
+        {hint && <Text variant="caption">{hint}</Text>}
       </View>
       {isLoading ? (
         <ActivityIndicator aria-hidden size={20} style={styles.spinner} />
