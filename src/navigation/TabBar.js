@@ -1,5 +1,6 @@
 import { BottomNavigation, TouchableRipple } from "react-native-paper";
 
+import Icon from "~/components/Icon";
 import { makeStyles, useTheme } from "~/theme";
 
 import { TABS } from "./tabs";
@@ -26,13 +27,16 @@ function renderTab({
   );
 }
 
+function renderIcon({ route, color }) {
+  return <Icon name={TABS[route.key].icon} color={color} />;
+}
+
 export default function TabBar({ tabNames, activeTabName, onSelect }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const routes = tabNames.map((tabName) => ({
     key: tabName,
     title: TABS[tabName].title,
-    focusedIcon: TABS[tabName].icon,
   }));
 
   return (
@@ -41,6 +45,7 @@ export default function TabBar({ tabNames, activeTabName, onSelect }) {
       navigationState={{ index: tabNames.indexOf(activeTabName), routes }}
       activeColor={colors.primary}
       inactiveColor={colors.onSurfaceVariant}
+      renderIcon={renderIcon}
       renderTouchable={renderTab}
       style={styles.bar}
       activeIndicatorStyle={styles.indicator}
