@@ -7,7 +7,8 @@ import (
 	"strings"
 )
 
-const writeBufferBytes = 64 << 10
+// WriteBufferBytes is the size of the blocks that a Writer passes to its destination.
+const WriteBufferBytes = 64 << 10
 
 var lineBreakReplacer = strings.NewReplacer("\r", " ", "\n", " ")
 
@@ -28,7 +29,7 @@ type Writer struct {
 
 // NewWriter starts the file with a byte order mark, without which Excel misreads non-ASCII names.
 func NewWriter(destination io.Writer) *Writer {
-	buffer := bufio.NewWriterSize(destination, writeBufferBytes)
+	buffer := bufio.NewWriterSize(destination, WriteBufferBytes)
 	// The buffer is empty, so this write cannot fail. csv.NewWriter uses the same buffer.
 	_, _ = buffer.WriteString("\uFEFF")
 	return &Writer{csvWriter: csv.NewWriter(buffer)}
@@ -51,10 +52,13 @@ func (w *Writer) Flush() error {
 
 // escapeCell replaces line breaks, and puts an apostrophe before text that would start a formula.
 func escapeCell(cell string) string {
+	if cell == "" {
+		return cell
+	}
 	if strings.Contains(cell, "\n") || strings.Contains(cell, "\r") {
 		cell = lineBreakReplacer.Replace(cell)
 	}
-	if text := strings.TrimSpace(cell); text != "" && strings.Contains("=+-@", text[:1]) {
+	if text := strings.TrimSpace(cell); text != "" && strings.IndexByte("=+-@", text[0]) >= 0 {
 		return "'" + cell
 	}
 	return cell

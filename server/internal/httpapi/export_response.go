@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bufio"
 	"io"
 	"log/slog"
 	"net"
@@ -29,7 +30,9 @@ func (r exportResponse) sendFile(c *fiber.Ctx) error {
 	c.Set(fiber.HeaderContentType, "text/csv; charset=utf-8")
 	c.Set("X-Row-Count", strconv.Itoa(r.export.RowCount))
 	return c.SendStream(exportBody{
-		ReadCloser: r.export.Body,
+		Closer: r.export.Body,
+		// Taking a whole block at once lets the producer format the next one while this one is sent.
+		reader:     bufio.NewReaderSize(r.export.Body, csvfile.WriteBufferBytes),
 		connection: c.Context().Conn(),
 		logger:     r.logger.With("requestId", getRequestState(c.UserContext()).requestID),
 	})
@@ -37,13 +40,14 @@ func (r exportResponse) sendFile(c *fiber.Ctx) error {
 
 // exportBody applies writeTimeout to each chunk instead of the whole response, so only a stalled download times out.
 type exportBody struct {
-	io.ReadCloser
+	io.Closer
+	reader     io.Reader
 	connection net.Conn
 	logger     *slog.Logger
 }
 
 func (b exportBody) Read(buffer []byte) (int, error) {
-	byteCount, err := b.ReadCloser.Read(buffer)
+	byteCount, err := b.reader.Read(buffer)
 	if err != nil && err != io.EOF {
 		b.logger.Error("export aborted", "error", apperror.Redact(err))
 	}
