@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { renderAssessment } from "../../../test/renderAssessment";
 
 const CURRENT_POSITION = "44.05207, -123.08675";
-const NOTE_ERROR = "There is no GPS position. Describe the location.";
+const NOTE_ERROR = "Describe the location.";
 
 const renderWithStatus = (locationStatus) =>
   renderAssessment({ deviceState: { locationStatus } });

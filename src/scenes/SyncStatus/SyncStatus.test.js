@@ -103,6 +103,7 @@ test("reopens a rejected case with its field error, and sends the correction", a
   await user.press(getButton(/1 case not sent/));
   await user.press(getButton("Reopen and fix"));
   expect(await screen.findByText("This is too long.")).toBeOnTheScreen();
+  expect(screen.getByText(/^Check Narrative below/)).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText("Narrative"), "Shorter.");
   await user.press(getButton("Submit assessment"));
