@@ -6,11 +6,10 @@ import { makeStyles } from "~/theme";
 import Icon from "./Icon";
 import Text from "./Text";
 
-const MIN_TEXT_WIDTH = 104;
-
 /**
  * One row of a DataList or RowGroup. `children` render below the subtitle. `trailing` wraps below
- * the text when both do not fit. `action` is a control with its own touch target, at the row's end.
+ * the text when it would leave less than `minTextWidth`.
+ * `action` is a control with its own touch target, at the row's end.
  */
 export default function ListRow({
   leading,
@@ -18,6 +17,7 @@ export default function ListRow({
   titleColor,
   subtitle,
   trailing,
+  minTextWidth = 104,
   hasChevron = false,
   action,
   isHighlighted = false,
@@ -32,7 +32,7 @@ export default function ListRow({
     <View style={[styles.content, action && styles.contentBeforeAction]}>
       {leading}
       <View style={styles.body}>
-        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.texts, { flexBasis: minTextWidth * fontScale }]}>
           <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
             {title}
           </Text>

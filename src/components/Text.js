@@ -2,6 +2,9 @@ import { Text as NativeText } from "react-native";
 
 import { useTheme } from "~/theme";
 
+// Headings scale less than body text, as in both systems, so that a long word fits 320 dp.
+const MAX_FONT_SCALES = { display: 1.4, headline: 1.6, title: 1.8 };
+
 /** `variant` is a key of `theme.typography`. `color` is a key of `theme.colors` or a color value. */
 export default function Text({
   variant = "body",
@@ -13,6 +16,7 @@ export default function Text({
 
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[typography[variant], { color: colors[color] ?? color }, style]}
       {...textProps}
     />

@@ -21,6 +21,7 @@ export default function CaseRow({ caseRecord, formatTime = formatRecentTime }) {
         DISPOSITIONS[disposition].label,
         formatTime(encounterAt),
       )}
+      minTextWidth={124}
       trailing={
         isFlagged ? (
           <Tag label="Not sent" icon="alert-circle-outline" tone="red" />

@@ -38,7 +38,7 @@ function getBannerProps(syncStatus, now) {
     announcement: problem,
     message: lastSyncedAt
       ? `${problem} Updated ${formatTimeAgo(lastSyncedAt, now)}.`
-      : problem,
+      : `${problem} Not synced yet.`,
   };
 }
 

@@ -8,7 +8,7 @@ export const assessmentSchema = object({
   encounterAt: string().required("Choose when the encounter happened."),
   locationNote: buildTextSchema(MAX_LENGTHS.note).test(
     "requiredWithoutPosition",
-    "There is no GPS position. Describe the location.",
+    "Describe the location.",
     (locationNote, { parent }) => hasPosition(parent) || Boolean(locationNote),
   ),
   incidentNumber: buildTextSchema(MAX_LENGTHS.name),

@@ -66,7 +66,7 @@ export default function AllCases({ navigation }) {
       icon="magnify"
       tone="gray"
       title="No cases match"
-      message="A case leaves this phone 30 days after it ends."
+      message="Try other words or another filter. A case leaves this phone 30 days after it ends."
     >
       <Button
         label="Show all cases"

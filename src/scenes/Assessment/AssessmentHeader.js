@@ -63,7 +63,7 @@ export default function AssessmentHeader({ draft, autosave }) {
         <Banner
           icon="content-save-alert-outline"
           tone="red"
-          message="Draft not saved. Free up storage."
+          message="Draft not saved."
           actionLabel="Retry"
           onPress={autosave.saveChanges}
         />

@@ -2,8 +2,18 @@ import { useEffect } from "react";
 import { useFormContext } from "react-hook-form";
 
 import Notice from "~/components/Notice";
+import { ASSESSMENT_SECTIONS } from "~/domain/assessmentSections";
 import { getErrorMessage, getFieldErrorMessage } from "~/domain/errorMessages";
 import { useIsSignedIn } from "~/hooks/useIsSignedIn";
+
+function describeRejection(rejection) {
+  const sectionTitles = ASSESSMENT_SECTIONS.filter(({ fieldNames }) =>
+    rejection.fieldErrors.some(({ field }) => fieldNames.includes(field)),
+  ).map(({ title }) => title);
+  return sectionTitles.length > 0
+    ? `Check ${sectionTitles.join(" and ")} below, then submit it again.`
+    : getErrorMessage(rejection);
+}
 
 /** Explains an ended session and the server's `rejection`, whose field errors it sets on the form. */
 export default function FormNotice({ rejection }) {
@@ -30,7 +40,7 @@ export default function FormNotice({ rejection }) {
         <Notice
           tone="red"
           title="This case was not accepted"
-          message={getErrorMessage(rejection)}
+          message={describeRejection(rejection)}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useStore } from "zustand";
 
+import { useSnackbar } from "~/components/SnackbarHost";
 import { useHardwareBack } from "~/components/useHardwareBack";
 import { useRuntime } from "~/hooks/useRuntime";
 import { useSession } from "~/hooks/useSession";
@@ -12,7 +13,9 @@ import { useSession } from "~/hooks/useSession";
 export function useFormExit(autosave, onSaveError) {
   const navigation = useNavigation();
   const { session } = useRuntime();
-  const isRestricted = useSession(({ status }) => status === "restricted");
+  const showSnackbar = useSnackbar();
+  const status = useSession((state) => state.status);
+  const isRestricted = status === "restricted";
   const hasSaveError = useStore(autosave, ({ error }) => error !== null);
 
   function exitWithoutSaving() {
@@ -25,10 +28,16 @@ export function useFormExit(autosave, onSaveError) {
   }
 
   async function saveAndExit() {
-    if (await autosave.saveChanges()) {
-      exitWithoutSaving();
-    } else {
+    if (!(await autosave.saveChanges())) {
       onSaveError();
+      return;
+    }
+    if (status !== "signedIn" && autosave.hasDraft()) {
+      showSnackbar("Draft saved. Sign in to finish it.");
+    }
+    // A second press during the save would otherwise also leave the previous screen.
+    if (navigation.isFocused()) {
+      exitWithoutSaving();
     }
   }
 

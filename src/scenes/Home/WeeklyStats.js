@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { MAX_HEADER_FONT_SCALE } from "~/components/Header";
 import Text from "~/components/Text";
@@ -11,6 +11,9 @@ import { useServerQuery } from "~/hooks/useServerQuery";
 import { makeStyles } from "~/theme";
 
 import StatTile from "./StatTile";
+
+// Below this window height divided by font scale, the figures would leave no room for the list.
+const MIN_SCALED_HEIGHT = 400;
 
 const SUMMARY_QUERY = {
   queryKey: ["leaderboard", "summary"],
@@ -25,6 +28,7 @@ const SUMMARY_QUERY = {
 export default function WeeklyStats() {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
   const now = useCurrentTime();
   const isOnline = useIsOnline();
   const { data, error, updatedAt } = useServerQuery(SUMMARY_QUERY);
@@ -36,6 +40,9 @@ export default function WeeklyStats() {
     navigation.popTo("Tabs", { tabName: "Leaderboard" });
   }
 
+  if (height / fontScale < MIN_SCALED_HEIGHT) {
+    return null;
+  }
   return (
     <View style={styles.stats}>
       <View style={styles.tiles}>

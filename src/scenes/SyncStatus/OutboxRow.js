@@ -25,6 +25,7 @@ export default function OutboxRow({ item, onReopen, onDiscard }) {
         leading={<IconTile icon={icon} tone={isFlagged ? "red" : "blue"} />}
         title={title}
         subtitle={joinDetails(formatRecentTime(item.createdAt), detail)}
+        minTextWidth={124}
         trailing={
           isFlagged ? (
             <Tag label="Not sent" icon="alert-circle-outline" tone="red" />

@@ -27,7 +27,7 @@ function describeEmptyOutbox({ isOnline, error }) {
   }
   return error
     ? `Updates could not be downloaded. ${getErrorMessage(error)}`
-    : "Nothing on this phone is waiting to send.";
+    : "This phone is up to date.";
 }
 
 export default function SyncStatus({ navigation }) {

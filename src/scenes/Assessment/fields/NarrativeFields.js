@@ -1,9 +1,14 @@
-import { StyleSheet } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import TextField from "~/containers/fields/TextField";
 import { MAX_LENGTHS } from "~/domain/textRules";
 
+// An input of this height fits between the header, the footer and the keyboard.
+const WINDOW_HEIGHT_FRACTION = 0.19;
+
 export default function NarrativeFields() {
+  const { height } = useWindowDimensions();
+
   return (
     <TextField
       isLabelHidden
@@ -12,9 +17,7 @@ export default function NarrativeFields() {
       label="Narrative"
       placeholder="What happened, and what should the coordinator know?"
       maxLength={MAX_LENGTHS.narrative}
-      style={styles.input}
+      style={{ minHeight: height * WINDOW_HEIGHT_FRACTION }}
     />
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: 180 } });

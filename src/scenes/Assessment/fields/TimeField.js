@@ -7,10 +7,13 @@ import { useDevice } from "~/hooks/useDevice";
 
 import ValueRow from "./ValueRow";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export default function TimeField() {
   const { DateTimePicker } = useDevice();
   const { field, fieldState } = useController({ name: "encounterAt" });
   const [pickerOpenedAt, setPickerOpenedAt] = useState(null);
+  const timeOfDay = formatTimeOfDay(field.value).replace(" ", NO_BREAK_SPACE);
 
   function handleConfirm(date) {
     setPickerOpenedAt(null);
@@ -26,7 +29,7 @@ export default function TimeField() {
       <ValueRow
         icon="clock-outline"
         label="Time"
-        value={`${formatDay(field.value)}, ${formatTimeOfDay(field.value)}`}
+        value={`${formatDay(field.value)}, ${timeOfDay}`}
         action={{
           icon: "pencil-outline",
           label: "Change time",
