@@ -11,6 +11,16 @@ export function createCaseStore({ collection, metadata, clock }) {
   const getCases = () =>
     records.getRecords().map(({ serverCopy }) => serverCopy);
 
+  function updateRecentCaseIds(savedIds) {
+    const candidateIds = new Set([...metadata.getRecentCaseIds(), ...savedIds]);
+    const sortedCases = sortCasesByEncounter(
+      [...candidateIds].map(getCase).filter(Boolean),
+    );
+    return metadata.saveRecentCaseIds(
+      sortedCases.slice(0, RECENT_CASE_COUNT).map(({ id }) => id),
+    );
+  }
+
   return {
     ...records,
     getCase,
@@ -31,11 +41,7 @@ export function createCaseStore({ collection, metadata, clock }) {
             fetchedAt: clock.getTime(),
           })),
       );
-      const recentCases = sortCasesByEncounter(getCases()).slice(
-        0,
-        RECENT_CASE_COUNT,
-      );
-      await metadata.saveRecentCaseIds(recentCases.map(({ id }) => id));
+      await updateRecentCaseIds(serverCopies.map(({ id }) => id));
     },
   };
 }
