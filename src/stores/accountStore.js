@@ -11,6 +11,7 @@ const EMPTY_ACCOUNT = {
   biometricFailureCount: 0,
   passwordFailureCount: 0,
   endReason: null,
+  endedUserId: null,
 };
 
 /** Reports whether the account is a responder's whose session expired and who can still unlock locally. */

@@ -234,6 +234,18 @@ test("a form that closes after a revocation still saves its draft", async () => 
   expect(phone.userData.drafts.getRecords()).toHaveLength(1);
 });
 
+test("downloads that a revocation failed to delete are deleted at the next launch", async () => {
+  const phone = await createPhone({ cases: [buildCase()] });
+  jest
+    .spyOn(phone.device.keyValueStore, "deleteItems")
+    .mockRejectedValueOnce(new Error("I/O error"));
+  await phone.runtime.session.revokeSession("session_revoked");
+
+  await phone.launchApp();
+
+  expect(getStoredKeys(phone, "cases")).toEqual([]);
+});
+
 describe("a role change", () => {
   test("deletes the downloaded cases and the cursor", async () => {
     const phone = await createPhone({ cases: [buildCase()] });

@@ -92,13 +92,19 @@ export function createSessionStore(dependencies) {
     else await enterSignedOut();
   }
 
+  // Each launch repeats this, in case the deletion failed or was interrupted.
+  async function deleteEndedUserDownloads() {
+    const { endedUserId } = account.getState();
+    if (!endedUserId) return;
+    await userStorage.deleteDownloads(endedUserId).catch(ignoreStorageError);
+  }
+
   /** Deletes the token, the verifier and the downloads. Drafts and the outbox stay. */
   async function endSession(endReason) {
     const { user } = account.getState();
     await closeUserData();
-    if (user)
-      await userStorage.deleteDownloads(user.id).catch(ignoreStorageError);
-    await account.replaceAccount({ endReason });
+    await account.replaceAccount({ endReason, endedUserId: user?.id ?? null });
+    await deleteEndedUserDownloads();
     await enterSignedOut();
     await Promise.allSettled([device.notifications.dismissNotifications()]);
   }
@@ -147,6 +153,7 @@ export function createSessionStore(dependencies) {
         setStatus("storageUnavailable");
         return;
       }
+      await deleteEndedUserDownloads();
       getRemainingMs = startExpiryCountdown(account.getState(), clock);
       if (account.getState().token === null) await enterSignedOut();
       else if (getRemainingMs() <= 0) await expireSession();
