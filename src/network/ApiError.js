@@ -1,6 +1,6 @@
 /**
  * @typedef {import("./apiTypes").components["schemas"]} Schemas
- * @typedef {Schemas["ErrorCode"] | "offline" | "timeout" | "unexpected_response" | "cancelled"} ApiErrorCode
+ * @typedef {Schemas["ErrorCode"] | "offline" | "timeout" | "unexpected_response" | "cancelled" | "export_truncated"} ApiErrorCode
  */
 
 const UNREACHABLE_CODES = ["offline", "timeout", "unexpected_response"];
