@@ -2,7 +2,7 @@ import { createRuntime } from "~/app/createRuntime";
 
 /**
  * Creates a runtime that can be killed like a process: after `kill`, none of its storage calls or
- * requests starts or returns. `onWrite` is called after each write to the key-value store.
+ * requests starts or returns. `onWrite` is called after each write to either store.
  */
 export function createAppProcess(device, { clock, onWrite } = {}) {
   let isAlive = true;
@@ -20,8 +20,7 @@ export function createAppProcess(device, { clock, onWrite } = {}) {
       if (!isAlive) return suspendIfKilled();
       try {
         const result = await adapter[methodName](...parameters);
-        if (["setItems", "deleteItems"].includes(methodName) && isAlive)
-          onWrite?.();
+        if (/^(set|delete)/.test(methodName) && isAlive) onWrite?.();
         return result;
       } finally {
         await suspendIfKilled();
