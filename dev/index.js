@@ -12,5 +12,9 @@ const device = createBrowserDevice(store);
 // Playwright and the browser's console drive the fakes through `device.controls`.
 window.device = device;
 
+// React Navigation sets the page's height in pixels, and stops updating it when its stack unmounts.
+document.documentElement.style.height = "100%";
+document.body.style.height = "100%";
+
 renderSystemUi(store);
 registerRootComponent(createApp(device));
