@@ -11,6 +11,7 @@ import (
 
 const (
 	defaultDayCount = 30
+	minYear         = 1900
 	maxYearCount    = 200
 	minMonthCount   = 6
 )
@@ -30,6 +31,9 @@ func parsePeriod(params api.GetOutcomesParams, now time.Time, location *time.Loc
 	result.from = result.to.AddDate(0, 0, 1-defaultDayCount)
 	if params.From != nil {
 		result.from = params.From.Time
+	}
+	if result.from.Year() < minYear {
+		return period{}, apperror.NewFieldError("from", api.FieldErrorCodeInvalid, fmt.Sprintf("must not be before %d", minYear))
 	}
 	if result.to.Before(result.from) {
 		return period{}, apperror.NewFieldError("to", api.FieldErrorCodeInvalid, "must not be before from")
