@@ -26,7 +26,10 @@ async function renderAuditLog() {
     role: "admin",
     routes: {
       "GET /audit": () => ({ items: [ENTRY], nextCursor: null }),
-      "GET /users": () => ({ items: [PROFILES.fire], nextCursor: null }),
+      "GET /users": () => ({
+        items: [{ ...PROFILES.fire, status: "active" }],
+        nextCursor: null,
+      }),
     },
   });
   await screen.findByText("Viewed case 7F3A-91C2");

@@ -1,15 +1,12 @@
 import { useState } from "react";
 
-import Avatar from "~/components/Avatar";
 import BottomSheet from "~/components/BottomSheet";
 import ErrorState from "~/components/ErrorState";
-import ListRow from "~/components/ListRow";
 import ListSkeleton from "~/components/ListSkeleton";
 import RowGroup from "~/components/RowGroup";
 import Text from "~/components/Text";
+import UserRow from "~/components/UserRow";
 import DebouncedSearchBar from "~/containers/DebouncedSearchBar";
-import { joinDetails } from "~/domain/formatText";
-import { ROLES } from "~/domain/staffLabels";
 import { useServerQuery } from "~/hooks/useServerQuery";
 
 const MATCH_LIMIT = 6;
@@ -47,13 +44,7 @@ export default function UserFilterSheet({ onApply, onDismiss }) {
       )}
       <RowGroup>
         {page?.items.map((user) => (
-          <ListRow
-            key={user.id}
-            leading={<Avatar displayName={user.displayName} />}
-            title={user.displayName}
-            subtitle={joinDetails(ROLES[user.role].label, user.teamName)}
-            onPress={() => selectUser(user)}
-          />
+          <UserRow key={user.id} user={user} onPress={() => selectUser(user)} />
         ))}
       </RowGroup>
       {Boolean(page?.nextCursor) && (
