@@ -13,12 +13,17 @@ import { formatDateRange, getRecentDays, getToday } from "~/domain/dateRange";
 import { useUser } from "~/hooks/useUser";
 
 import PeriodTabs from "./PeriodTabs";
+import SetupChecklist from "./SetupChecklist";
+import { useSetupSteps } from "./useSetupSteps";
 
 export default function Outcomes() {
   const { timeZone } = useUser();
   const [{ dayCount, customRange }, setPeriod] = useState({ dayCount: 30 });
   const range = customRange ?? getRecentDays(getToday(timeZone), dayCount);
   const query = useOutcomes(range);
+  const setupSteps = useSetupSteps();
+  const isSettingUp = setupSteps.some(({ isDone }) => !isDone);
+  const hasCases = query.data?.agencyTotals.caseCount > 0;
 
   return (
     <Screen>
@@ -34,7 +39,10 @@ export default function Outcomes() {
       <ScrollContent
         refreshControl={<PullToRefresh onRefresh={query.refresh} />}
       >
-        <OutcomeFigures query={query} filter={range} />
+        {isSettingUp && <SetupChecklist steps={setupSteps} />}
+        {(hasCases || !isSettingUp) && (
+          <OutcomeFigures query={query} filter={range} />
+        )}
       </ScrollContent>
     </Screen>
   );
