@@ -50,7 +50,7 @@ func runServer(ctx context.Context, isTemporary bool) (err error) {
 		return err
 	}
 	defer application.Close()
-	routes.db = application.DB
+	routes.application = application
 
 	if application.Redis.Ping(ctx).Err() != nil {
 		fmt.Println("Redis is unreachable, so mail and push deliveries will wait. Start Redis, or set REDIS_URL.")
@@ -59,7 +59,7 @@ func runServer(ctx context.Context, isTemporary bool) (err error) {
 		defer func() {
 			err = errors.Join(err, sandbox.DeleteRedisKeys(cleanupContext, application.Redis, options.Config.RedisNamespace))
 		}()
-	} else if err := prepareDemo(ctx, application); err != nil {
+	} else if err := prepareDemo(application); err != nil {
 		return err
 	}
 	fmt.Printf("Offramp dev server is listening on http://%s\n", listener.Addr())

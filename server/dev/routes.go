@@ -9,10 +9,10 @@ import (
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/cors"
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"offramp/server/dev/fake"
 	"offramp/server/dev/fixture"
+	"offramp/server/internal/app"
 	"offramp/server/internal/config"
 	"offramp/server/internal/model"
 )
@@ -21,8 +21,8 @@ const preflightMaxAgeSeconds = 3600
 
 // devRoutes serves what the browser preview and the end-to-end tests need beyond the API.
 type devRoutes struct {
-	db       *gorm.DB
-	messages *fake.MessageLog
+	application *app.App
+	messages    *fake.MessageLog
 }
 
 type login struct {
@@ -50,24 +50,37 @@ func (d *devRoutes) registerRoutes(router fiber.Router) {
 		MaxAge:           preflightMaxAgeSeconds,
 	}))
 	router.Post("/dev/agencies", d.createAgency)
+	router.Post("/dev/demo-agency", d.createDemoAgency)
 	router.Get("/dev/messages", d.listMessages)
 }
 
 func (d *devRoutes) createAgency(c *fiber.Ctx) error {
-	agency, err := fixture.CreateAgency(d.db.WithContext(c.UserContext()), time.Now())
+	agency, err := fixture.CreateAgency(d.application.DB.WithContext(c.UserContext()), time.Now())
 	if err != nil {
 		return err
 	}
-	return c.JSON(map[string]login{
-		"police":      buildLogin(agency.Police),
-		"fire":        buildLogin(agency.Fire),
-		"coordinator": buildLogin(agency.Coordinator),
-		"admin":       buildLogin(agency.Admin),
-	})
+	return c.JSON(buildLogins(agency.Police, agency.Fire, agency.Coordinator, agency.Admin))
+}
+
+func (d *devRoutes) createDemoAgency(c *fiber.Ctx) error {
+	users, err := ensureDemoAgency(d.application)
+	if err != nil {
+		return err
+	}
+	return c.JSON(buildLogins(users[0], users[1], users[2], users[3]))
 }
 
 func (d *devRoutes) listMessages(c *fiber.Ctx) error {
 	return c.JSON(fiber.Map{"items": d.messages.ListMessages(c.Query("to"))})
+}
+
+func buildLogins(police, fire, coordinator, admin model.User) map[string]login {
+	return map[string]login{
+		"police":      buildLogin(police),
+		"fire":        buildLogin(fire),
+		"coordinator": buildLogin(coordinator),
+		"admin":       buildLogin(admin),
+	}
 }
 
 func buildLogin(user model.User) login {
