@@ -55,7 +55,15 @@ func (d *devRoutes) registerRoutes(router fiber.Router) {
 }
 
 func (d *devRoutes) createAgency(c *fiber.Ctx) error {
-	agency, err := fixture.CreateAgency(d.application.DB.WithContext(c.UserContext()), time.Now())
+	db := d.application.DB.WithContext(c.UserContext())
+	if c.QueryBool("adminOnly") {
+		admin, err := fixture.CreateAdminOnlyAgency(db, time.Now())
+		if err != nil {
+			return err
+		}
+		return c.JSON(map[string]login{"admin": buildLogin(admin)})
+	}
+	agency, err := fixture.CreateAgency(db, time.Now())
 	if err != nil {
 		return err
 	}
