@@ -65,7 +65,8 @@ func TestBodyLimitIsOneMebibyteAndFiveForAnImport(t *testing.T) {
 	t.Parallel()
 	client := apptest.NewAgency(t).Admin
 	padContent := func(content string, byteCount int) string {
-		return content + strings.Repeat(" ", byteCount-len(content))
+		blankLine := strings.Repeat(" ", 1000) + "\n"
+		return (content + strings.Repeat(blankLine, byteCount/1000))[:byteCount]
 	}
 	const batch, directory = `{"items":[]}`, "name\nCrisis Center\n"
 
