@@ -13,10 +13,10 @@ const ENTITIES = {
 
 function describeConflict({ entity, attemptedValue, currentValue }) {
   const { noun, values } = ENTITIES[entity];
-  const cause = `Someone else had already set the ${noun} to “${values[currentValue].label}”`;
+  const cause = `had already set the ${noun} to “${values[currentValue].label}”`;
   return attemptedValue === currentValue
-    ? `${cause}, so their entry stands.`
-    : `${cause}, so your change to “${values[attemptedValue].label}” was not applied.`;
+    ? `Someone else ${cause}, so their entry stands.`
+    : `You chose “${values[attemptedValue].label}”, but someone else ${cause}.`;
 }
 
 /** Explains a change that the server refused. With `onOpenCase`, it also names the case and links to it. */
@@ -24,15 +24,15 @@ export default function ConflictNotice({ conflict, onOpenCase }) {
   const styles = useStyles();
   const { conflicts } = useUserData();
   const buttonProps = { variant: "text", size: "small", style: styles.button };
-  const caseName = onOpenCase
-    ? `Case ${formatCaseNumber(conflict.caseId)}`
-    : "This case";
+  const title = onOpenCase
+    ? `Your change to ${formatCaseNumber(conflict.caseId)} was not applied`
+    : "Your change was not applied";
 
   return (
     <Notice
       tone="orange"
       icon="swap-horizontal"
-      title={`${caseName} was changed first`}
+      title={title}
       message={describeConflict(conflict)}
     >
       <ButtonRow>

@@ -2,34 +2,59 @@ import { startTransition, useEffect, useMemo, useState } from "react";
 
 import { filterServicesByNeeds, searchServices } from "~/domain/serviceSearch";
 
-/** Holds the state of ServiceFilters. `matches` keeps its previous value while a search runs. */
-export function useServiceFilter(services, initialNeeds = []) {
-  const [needs, setNeeds] = useState(initialNeeds);
-  const [query, setQuery] = useState("");
-  const [searchResults, setSearchResults] = useState(null);
-  const [resetCount, setResetCount] = useState(0);
-  if (query === "" && searchResults !== null) setSearchResults(null);
+/** Returns the `services` that match `query`, and the previous result while a search runs. */
+function useServiceSearch(services, query) {
+  const [results, setResults] = useState(null);
+  if (query === "" && results !== null) setResults(null);
 
   useEffect(() => {
     if (query === "") return undefined;
     const controller = new AbortController();
-    searchServices(services, query, controller.signal).then((results) => {
+    searchServices(services, query, controller.signal).then((matches) => {
       if (controller.signal.aborted) return;
-      startTransition(() => setSearchResults(results));
+      startTransition(() => setResults(matches));
     });
     return () => controller.abort();
   }, [services, query]);
 
-  const matches = useMemo(
-    () => filterServicesByNeeds(searchResults ?? services, needs),
-    [searchResults, services, needs],
-  );
+  return results ?? services;
+}
 
-  function resetFilter() {
-    setNeeds([]);
-    setQuery("");
-    setResetCount(resetCount + 1);
+/** Holds the state of ServiceFilters. While `isSelectionShown`, `matches` is `selectedServices`. */
+export function useServiceFilter({ services, selectedServices, initialNeeds }) {
+  const [needs, setNeeds] = useState(initialNeeds);
+  const [query, setQuery] = useState("");
+  const [isSelectionShown, setIsSelectionShown] = useState(false);
+  const [resetCount, setResetCount] = useState(0);
+  if (isSelectionShown && selectedServices.length === 0) {
+    setIsSelectionShown(false);
   }
 
-  return { matches, needs, query, resetCount, setNeeds, setQuery, resetFilter };
+  const searchResults = useServiceSearch(services, query);
+  const matches = useMemo(
+    () => filterServicesByNeeds(searchResults, needs),
+    [searchResults, needs],
+  );
+
+  return {
+    matches: isSelectionShown ? selectedServices : matches,
+    needs: isSelectionShown ? [] : needs,
+    query,
+    isSelectionShown,
+    resetCount,
+    toggleSelection: () => setIsSelectionShown(!isSelectionShown),
+    changeNeeds(nextNeeds) {
+      setNeeds(nextNeeds);
+      setIsSelectionShown(false);
+    },
+    changeQuery(nextQuery) {
+      setQuery(nextQuery);
+      setIsSelectionShown(false);
+    },
+    resetFilter() {
+      setNeeds([]);
+      setQuery("");
+      setResetCount(resetCount + 1);
+    },
+  };
 }

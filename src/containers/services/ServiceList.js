@@ -1,12 +1,15 @@
 import Button from "~/components/Button";
 import DataList from "~/components/DataList";
 import EmptyState from "~/components/EmptyState";
+import { useAnnouncement } from "~/components/useAnnouncement";
 import { NEEDS } from "~/domain/caseLabels";
 import { useDownloadError } from "~/hooks/useDownloadError";
 import { useServiceFilter } from "~/hooks/useServiceFilter";
 import { useUserData } from "~/hooks/useUserData";
 
 import ServiceFilters from "./ServiceFilters";
+
+const NO_MATCH_TITLE = "No services match";
 
 /**
  * The directory with its search and need filter. With `caseNeeds`, the filter offers only those
@@ -16,19 +19,25 @@ export default function ServiceList({
   services,
   isLoading,
   caseNeeds,
+  selectedServices = [],
   notice,
   emptyState,
   renderRow,
 }) {
   const { sync } = useUserData();
   const downloadError = useDownloadError();
-  const filter = useServiceFilter(services, caseNeeds);
+  const filter = useServiceFilter({
+    services,
+    selectedServices,
+    initialNeeds: caseNeeds ?? [],
+  });
   const hasServices = services.length > 0;
+  useAnnouncement(hasServices && filter.matches.length === 0 && NO_MATCH_TITLE);
 
   const noMatchState = (
     <EmptyState
       icon="magnify"
-      title="No services match"
+      title={NO_MATCH_TITLE}
       message={
         filter.query
           ? "Check the spelling, or look through the whole directory."
@@ -53,6 +62,7 @@ export default function ServiceList({
           {hasServices && (
             <ServiceFilters
               filter={filter}
+              selectedCount={selectedServices.length}
               needOptions={caseNeeds ?? Object.keys(NEEDS)}
             />
           )}

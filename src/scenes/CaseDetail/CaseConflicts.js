@@ -13,7 +13,7 @@ export default function CaseConflicts({ caseId, onNewConflict }) {
 
   // The snackbar that confirmed the change can still be showing, so it is replaced.
   const reportConflict = useEffectEvent(() => {
-    showSnackbar("Your change was not applied");
+    showSnackbar("Someone else changed this case first");
     onNewConflict();
   });
   useEffect(() => {

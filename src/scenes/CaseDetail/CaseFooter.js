@@ -5,9 +5,10 @@ import { isFinalStatus } from "~/domain/caseStatus";
 import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 export default function CaseFooter({ caseRecord, isCoordinator, onOpenSheet }) {
-  const buttonSize = useIsNarrowLayout() ? "small" : "medium";
   const canChangeStatus = !isFinalStatus(caseRecord.status);
   const hasReferrals = caseRecord.referrals.length > 0;
+  const buttonSize =
+    useIsNarrowLayout() && canChangeStatus && hasReferrals ? "small" : "medium";
 
   if (!isCoordinator) {
     return (

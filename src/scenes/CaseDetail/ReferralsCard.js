@@ -33,7 +33,7 @@ export default function ReferralsCard({ caseRecord }) {
         <Text variant="caption" color="onSurfaceVariant">
           {consent
             ? "No referrals yet."
-            : "Referrals need consent, which this person did not give."}
+            : "Referrals need consent, which was not given."}
         </Text>
       )}
       {referrals.map((referral, index) => (

@@ -26,7 +26,7 @@ export default function AlertsOffBanner() {
       <Banner
         icon="bell-off-outline"
         tone="blue"
-        message="Alerts are blocked on this phone."
+        message="Alerts are blocked."
         actionLabel="Open settings"
         onPress={device.links.openSettings}
       />

@@ -6,7 +6,7 @@ export default function EmptyQueue({ filter, onChangeFilter }) {
   if (isDefaultQueueFilter(filter)) {
     return (
       <EmptyState
-        icon="tray"
+        icon="inbox-outline"
         title="No open cases"
         message="Assessments appear here when responders submit them."
       >

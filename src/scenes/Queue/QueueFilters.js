@@ -1,20 +1,13 @@
 import FilterBar from "~/components/FilterBar";
 import FilterChip from "~/components/FilterChip";
 import FilterMenu from "~/components/FilterMenu";
+import TeamFilter from "~/containers/TeamFilter";
 import { buildOptions } from "~/domain/options";
 import { formatQueueCount, STATUS_FILTERS } from "~/domain/queue";
-import { useServerQuery } from "~/hooks/useServerQuery";
 
 const STATUS_OPTIONS = buildOptions(STATUS_FILTERS);
 
 export default function QueueFilters({ filter, highRiskCount, onChange }) {
-  const { data } = useServerQuery({
-    queryKey: ["teams"],
-    offlineName: "teams",
-    fetchData: (api) => api.GET("/teams"),
-  });
-  const teams = data?.items ?? [];
-
   return (
     <FilterBar>
       <FilterMenu
@@ -23,12 +16,7 @@ export default function QueueFilters({ filter, highRiskCount, onChange }) {
         value={filter.status}
         onChange={(status) => onChange({ ...filter, status })}
       />
-      <FilterMenu
-        title="Team"
-        options={[
-          { value: null, label: "All teams" },
-          ...teams.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+      <TeamFilter
         value={filter.teamId}
         onChange={(teamId) => onChange({ ...filter, teamId })}
       />

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import StatusTag from "~/components/StatusTag";
@@ -14,6 +14,8 @@ import { joinDetails } from "~/domain/formatText";
 import { formatElapsedTime } from "~/domain/formatTime";
 import { isWaiting, listHighestRisks } from "~/domain/queue";
 import { makeStyles, useTheme } from "~/theme";
+
+const MIN_TITLE_WIDTH = 130;
 
 function CaseAge({ summary, now }) {
   const elapsedTime = formatElapsedTime(summary.submittedAt, now);
@@ -32,17 +34,19 @@ function CaseAge({ summary, now }) {
 export default function SummaryRow({ summary, now, onPress }) {
   const styles = useStyles();
   const { riskTone } = useTheme();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <TouchableRipple role="button" testID="queue-row" onPress={onPress}>
       <View style={styles.row}>
         <View style={styles.titleLine}>
-          <Text variant="bodyStrong" style={styles.title}>
+          <Text
+            variant="bodyStrong"
+            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+          >
             {formatNeeds(summary.needs)}
           </Text>
-          <View style={styles.age}>
-            <CaseAge summary={summary} now={now} />
-          </View>
+          <CaseAge summary={summary} now={now} />
         </View>
         <Text
           variant="caption"
@@ -76,8 +80,12 @@ export default function SummaryRow({ summary, now, onPress }) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   row: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
-  titleLine: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
-  title: { flex: 1 },
-  age: { maxWidth: "45%" },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   subtitle: { marginBottom: spacing.sm },
 }));

@@ -11,7 +11,11 @@ import SessionExpiryBanner from "~/containers/SessionExpiryBanner";
 import SyncBanner from "~/containers/SyncBanner";
 import { joinDetails } from "~/domain/formatText";
 import { formatRecentTime } from "~/domain/formatTime";
-import { DEFAULT_QUEUE_FILTER, formatQueueCount } from "~/domain/queue";
+import {
+  DEFAULT_QUEUE_FILTER,
+  formatQueueCount,
+  STATUS_FILTERS,
+} from "~/domain/queue";
 import { useConflicts } from "~/hooks/useConflicts";
 import { useSyncStatus } from "~/hooks/useSyncStatus";
 
@@ -48,7 +52,7 @@ export default function Queue({ navigation }) {
         title="Queue"
         subtitle={joinDetails(
           caseCount === undefined
-            ? "Cases"
+            ? STATUS_FILTERS[filter.status].label
             : formatCaseCount(caseCount, filter),
           isStale
             ? `as of ${formatRecentTime(list.updatedAt)}`

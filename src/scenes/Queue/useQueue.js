@@ -20,11 +20,12 @@ export function useQueue(filter) {
   const { statuses } = STATUS_FILTERS[filter.status];
   const countQuery = { status: statuses, teamId: filter.teamId ?? undefined };
   const minRiskScore = filter.isHighRisk ? HIGH_RISK_SCORE : undefined;
+  // The app opens on the default filter, so another filter must not replace its offline copy.
+  const offlineName = isDefaultQueueFilter(filter) ? "queue" : "queue-filtered";
 
   const list = usePagedQuery({
     queryKey: ["queue", filter],
-    // The app opens on the default filter, so another filter must not replace its offline copy.
-    offlineName: isDefaultQueueFilter(filter) ? "queue" : "queue-filtered",
+    offlineName,
     fetchPage: (api, cursor) =>
       api.GET("/cases", {
         params: { query: { ...countQuery, minRiskScore, cursor } },
@@ -34,7 +35,7 @@ export function useQueue(filter) {
   const rows = useCurrentSummaries(list.items).filter(
     ({ status, isPending }) => isPending || statuses.includes(status),
   );
-  const counts = useQueueCounts(countQuery);
+  const counts = useQueueCounts(countQuery, `${offlineName}-counts`);
   const caseCount = filter.isHighRisk
     ? counts?.highRiskCount
     : counts?.caseCount;

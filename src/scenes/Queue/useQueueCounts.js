@@ -4,7 +4,7 @@ import { useServerQuery } from "~/hooks/useServerQuery";
 import { useUserData } from "~/hooks/useUserData";
 
 /** Returns the server's counts for the query parameters `query`, and reloads them after each successful sync. */
-export function useQueueCounts(query) {
+export function useQueueCounts(query, offlineName) {
   const { queryClient, sync } = useUserData();
 
   useEffect(
@@ -19,7 +19,7 @@ export function useQueueCounts(query) {
 
   return useServerQuery({
     queryKey: ["queueCounts", query],
-    offlineName: "queue-counts",
+    offlineName,
     fetchData: (api) => api.GET("/cases/counts", { params: { query } }),
   }).data;
 }

@@ -30,6 +30,7 @@ export default function ServiceChoices({
         services={services}
         isLoading={isLoading}
         caseNeeds={caseRecord.needs}
+        selectedServices={selection.services}
         notice={
           !caseRecord.consent && (
             <Notice

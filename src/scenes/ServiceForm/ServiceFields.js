@@ -1,7 +1,10 @@
-import { useController, useFormContext } from "react-hook-form";
+import { useEffect, useEffectEvent } from "react";
+import { useController, useFormContext, useFormState } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
 import Card from "~/components/Card";
 import RowGroup from "~/components/RowGroup";
+import { useSnackbar } from "~/components/SnackbarHost";
 import SwitchRow from "~/components/SwitchRow";
 import ChoiceField from "~/containers/fields/ChoiceField";
 import TextField from "~/containers/fields/TextField";
@@ -11,11 +14,23 @@ import { MAX_LENGTHS } from "~/domain/textRules";
 
 const NEED_OPTIONS = buildOptions(NEEDS);
 
+// Unlike a text input, the grid takes no focus, so its error can be scrolled out of view.
+function useCategoryErrorSnackbar() {
+  const showSnackbar = useSnackbar();
+  const { errors, submitCount } = useFormState();
+  const reportError = useEffectEvent(() => {
+    if (errors.categories && !errors.name)
+      showSnackbar(errors.categories.message);
+  });
+  useEffect(() => reportError(), [submitCount]);
+}
+
 export default function ServiceFields() {
   const { setFocus } = useFormContext();
   const {
     field: { value: isActive, onChange: setIsActive },
   } = useController({ name: "active" });
+  useCategoryErrorSnackbar();
 
   return (
     <>
@@ -39,7 +54,7 @@ export default function ServiceFields() {
           isOptional
           name="phone"
           label="Phone"
-          hint="One or more numbers, such as 988 or 555-0142 ext. 2"
+          hint="One or more, such as 555-0142 ext. 2; 988"
           maxLength={MAX_LENGTHS.name}
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
@@ -54,6 +69,7 @@ export default function ServiceFields() {
           name="hours"
           label="Hours"
           maxLength={MAX_LENGTHS.note}
+          style={styles.twoLines}
         />
         <TextField
           isOptional
@@ -61,6 +77,7 @@ export default function ServiceFields() {
           name="address"
           label="Address"
           maxLength={MAX_LENGTHS.note}
+          style={styles.twoLines}
           autoCapitalize="words"
         />
       </Card>
@@ -79,3 +96,5 @@ export default function ServiceFields() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ twoLines: { minHeight: 72 } });

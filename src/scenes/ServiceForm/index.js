@@ -1,17 +1,11 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useState } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 
 import Button from "~/components/Button";
 import ConfirmSheet from "~/components/ConfirmSheet";
-import Footer from "~/components/Footer";
-import Header from "~/components/Header";
-import Screen from "~/components/Screen";
-import ScrollContent from "~/components/ScrollContent";
 import { useSnackbar } from "~/components/SnackbarHost";
-import { createSubmitHandler } from "~/containers/createSubmitHandler";
-import FormError from "~/containers/FormError";
-import UnsavedChangesGuard from "~/containers/UnsavedChangesGuard";
+import FormScreen from "~/containers/FormScreen";
 import { serviceSchema } from "~/domain/serviceSchema";
 import { useServices } from "~/hooks/useServices";
 import { useUserData } from "~/hooks/useUserData";
@@ -55,42 +49,31 @@ export default function ServiceForm({ navigation, route }) {
   }
 
   return (
-    <FormProvider {...form}>
-      <Screen>
-        <Header
-          title={service ? "Edit service" : "Add service"}
-          onBack={navigation.goBack}
+    <FormScreen
+      form={form}
+      title={service ? "Edit service" : "Add service"}
+      submitLabel="Save service"
+      isGuarded={!isConfirmingDelete}
+      onSubmit={saveService}
+    >
+      <ServiceFields />
+      {service && (
+        <Button
+          label="Delete service"
+          icon="trash-can-outline"
+          variant="dangerTonal"
+          onPress={() => setIsConfirmingDelete(true)}
         />
-        <ScrollContent>
-          <ServiceFields />
-          {service && (
-            <Button
-              label="Delete service"
-              icon="trash-can-outline"
-              variant="dangerTonal"
-              onPress={() => setIsConfirmingDelete(true)}
-            />
-          )}
-        </ScrollContent>
-        <Footer notice={<FormError />}>
-          <Button
-            label="Save service"
-            isLoading={form.formState.isSubmitting}
-            onPress={createSubmitHandler(form, saveService)}
-          />
-        </Footer>
-        {isConfirmingDelete ? (
-          <ConfirmSheet
-            title="Delete this service?"
-            message={`${service.name} will leave the directory. Cases already referred to it keep their referrals.`}
-            confirmLabel="Delete"
-            onConfirm={deleteService}
-            onDismiss={() => setIsConfirmingDelete(false)}
-          />
-        ) : (
-          <UnsavedChangesGuard />
-        )}
-      </Screen>
-    </FormProvider>
+      )}
+      {isConfirmingDelete && (
+        <ConfirmSheet
+          title="Delete this service?"
+          message={`${service.name} will leave the directory. Cases already referred to it keep their referrals.`}
+          confirmLabel="Delete"
+          onConfirm={deleteService}
+          onDismiss={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </FormScreen>
   );
 }

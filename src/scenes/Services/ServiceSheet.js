@@ -24,12 +24,12 @@ export default function ServiceSheet({ service, onEdit, onDismiss }) {
       onDismiss={onDismiss}
     >
       <NeedTags needs={service.categories} />
+      {targets.length > 0 && <DialTargetList targets={targets} />}
       <LabeledValue label="Hours" value={service.hours || MISSING_VALUE} />
       <LabeledValue label="Address" value={service.address || MISSING_VALUE} />
       {!isPhoneOneNumber && (
         <LabeledValue label="Phone" value={service.phone || MISSING_VALUE} />
       )}
-      {targets.length > 0 && <DialTargetList targets={targets} />}
     </BottomSheet>
   );
 }
