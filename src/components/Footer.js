@@ -6,7 +6,7 @@ import { makeStyles, useTheme } from "~/theme";
 import ButtonRow from "./ButtonRow";
 
 /** Holds a screen's buttons above the keyboard and the safe area. The primary button is last. `notice` renders above them. */
-export default function Footer({ notice, children }) {
+export default function Footer({ notice, onLayout, children }) {
   const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -14,6 +14,7 @@ export default function Footer({ notice, children }) {
   return (
     <View
       style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+      onLayout={onLayout}
     >
       {notice}
       <ButtonRow>{children}</ButtonRow>

@@ -18,10 +18,12 @@ export default function SectionTitle({
 
   return (
     <View style={[styles.row, style]}>
-      {icon && <Icon name={icon} color="primary" />}
-      <Text role="heading" variant="title" style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.heading}>
+        {icon && <Icon name={icon} color="primary" />}
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+      </View>
       {accessory}
       {action && (
         <Button variant="text" size="small" style={styles.action} {...action} />
@@ -31,8 +33,20 @@ export default function SectionTitle({
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  title: { flex: 1 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  heading: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   // The touch target overlaps the surrounding spacing instead of adding to the row's height.
   action: { marginVertical: -spacing.md, marginRight: -spacing.md },
 }));

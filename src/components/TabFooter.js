@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from "react";
+import { useState, useSyncExternalStore } from "react";
 import { Keyboard } from "react-native";
 import {
   SafeAreaInsetsContext,
@@ -6,6 +6,7 @@ import {
 } from "react-native-safe-area-context";
 
 import Footer from "./Footer";
+import { useSnackbarOffset } from "./SnackbarHost";
 
 function subscribeToKeyboard(listener) {
   const subscriptions = ["keyboardDidShow", "keyboardDidHide"].map(
@@ -20,13 +21,19 @@ export default function TabFooter({ children }) {
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () =>
     Keyboard.isVisible(),
   );
+  const [height, setHeight] = useState(0);
+  useSnackbarOffset(isKeyboardVisible ? 0 : height);
 
   if (isKeyboardVisible) {
     return null;
   }
   return (
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
-      <Footer>{children}</Footer>
+      <Footer
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        {children}
+      </Footer>
     </SafeAreaInsetsContext>
   );
 }
