@@ -1,6 +1,7 @@
 import BottomSheet from "~/components/BottomSheet";
 import Button from "~/components/Button";
 import Text from "~/components/Text";
+import { useIsLocked } from "~/hooks/useIsLocked";
 import { useRuntime } from "~/hooks/useRuntime";
 import { useStorageProblem } from "~/hooks/useStorageProblem";
 
@@ -25,7 +26,9 @@ const STORAGE_PROBLEMS = {
 export default function StorageProblemSheet() {
   const { storageProblems } = useRuntime();
   const problem = STORAGE_PROBLEMS[useStorageProblem()];
-  if (!problem) {
+  // Behind the lock, the sheet would take the back button and the keyboard from Unlock.
+  const isLocked = useIsLocked();
+  if (!problem || isLocked) {
     return null;
   }
 

@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { use, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { makeStyles, useTheme } from "~/theme";
 
 import InputOutline from "./InputOutline";
+import { RecordActivityContext } from "./RecordActivityContext";
 import Text from "./Text";
 
 const MAX_DIGIT_FONT_SCALE = 1.5;
@@ -19,6 +20,7 @@ export default function CodeInput({
 }) {
   const styles = useStyles();
   const { dark } = useTheme();
+  const recordActivity = use(RecordActivityContext);
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, length - 1);
 
@@ -51,6 +53,7 @@ export default function CodeInput({
         keyboardAppearance={dark ? "dark" : "light"}
         value={value}
         style={styles.input}
+        onChange={() => recordActivity()}
         onChangeText={(text) =>
           onChange(text.replace(/\D/g, "").slice(0, length))
         }

@@ -12,12 +12,13 @@ export default function SessionExpiryBanner() {
   if (!isExpiringSoon) {
     return null;
   }
+  const nonBreakingTime = formatTimeOfDay(expiresAt).replace(" ", "\u00a0");
 
   return (
     <Banner
       icon="timer-sand"
       tone="orange"
-      message={`Session ends at ${formatTimeOfDay(expiresAt)}.`}
+      message={`Session ends at ${nonBreakingTime}.`}
       actionLabel="Sign in again"
       onPress={() => navigation.navigate("RenewSession")}
     />

@@ -7,7 +7,7 @@ export const VERIFICATION_CODE_LENGTH = 6;
 const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_BYTE_COUNT = 72;
 
-export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work well.`;
+export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters. Try a few words.`;
 
 export const emailSchema = string()
   .trim()

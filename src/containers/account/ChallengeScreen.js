@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { object } from "yup";
 
 import Button from "~/components/Button";
@@ -7,18 +6,12 @@ import { useChallenge } from "~/hooks/useChallenge";
 import { useRuntime } from "~/hooks/useRuntime";
 
 import AccountFormScreen from "./AccountFormScreen";
+import ChallengeEndedScreen, { isChallengeEnded } from "./ChallengeEndedScreen";
 import ResendCodeButton from "./ResendCodeButton";
 import { useAccountForm } from "./useAccountForm";
 import VerificationCodeField from "./VerificationCodeField";
 
 const schema = object({ code: verificationCodeSchema });
-
-/** After one of these errors, no code answers the challenge. */
-const FINAL_ERROR_CODES = [
-  "challenge_expired",
-  "sign_in_locked",
-  "user_deactivated",
-];
 
 function getWording({ mfaMethod, phoneSuffix }) {
   return mfaMethod === "sms"
@@ -45,11 +38,10 @@ export default function ChallengeScreen({
   children,
   ...screenProps
 }) {
-  const navigation = useNavigation();
   const { auth } = useRuntime();
   const challenge = useChallenge();
   const { title, message, invalidCodeMessage } = getWording(challenge);
-  const { form, submitForm, submitErrorCode, getSubmitButtonProps } =
+  const { form, submitForm, submitError, getSubmitButtonProps } =
     useAccountForm({
       schema,
       defaultValues: { code: "" },
@@ -68,20 +60,13 @@ export default function ChallengeScreen({
       },
     });
 
-  if (FINAL_ERROR_CODES.includes(submitErrorCode)) {
+  if (isChallengeEnded(submitError?.type)) {
     return (
-      <AccountFormScreen
-        {...screenProps}
-        form={form}
-        title="You need a new code"
-        message={
-          challenge.totpSecret
-            ? "Starting again makes a new setup key, so first remove Offramp from your authenticator app."
-            : "A code stops working after 5 minutes or 5 wrong attempts."
-        }
-        footer={
-          <Button label="Start again" onPress={() => navigation.goBack()} />
-        }
+      <ChallengeEndedScreen
+        headerTitle={screenProps.headerTitle}
+        errorCode={submitError.type}
+        errorMessage={submitError.message}
+        hasSetupKey={Boolean(challenge.totpSecret)}
       />
     );
   }

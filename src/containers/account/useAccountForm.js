@@ -8,7 +8,7 @@ import { createSubmitHandler } from "../createSubmitHandler";
 /**
  * Creates a form whose `submitForm` does nothing while a submission runs, because each one can count
  * toward a lockout. An `invalid_code` response shows `invalidCodeMessage` on the field "code", or in
- * FormError if the form has none. `submitErrorCode` is the code of the error that FormError shows.
+ * FormError if the form has none. `submitError` is what FormError shows; its `type` is the error code.
  */
 export function useAccountForm({
   schema,
@@ -19,7 +19,7 @@ export function useAccountForm({
 }) {
   const form = useForm({ resolver: yupResolver(schema), ...formOptions });
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const submitErrorCode = errors.root?.submit?.type;
+  const submitError = errors.root?.submit;
 
   async function submitValues(values) {
     try {
@@ -45,9 +45,9 @@ export function useAccountForm({
   return {
     form,
     submitForm,
-    submitErrorCode,
+    submitError,
     getSubmitButtonProps: (label) => ({
-      label: isUnreachableError({ code: submitErrorCode }) ? "Retry" : label,
+      label: isUnreachableError({ code: submitError?.type }) ? "Retry" : label,
       isLoading: isSubmitting,
       onPress: submitForm,
     }),

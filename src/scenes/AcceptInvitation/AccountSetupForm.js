@@ -13,6 +13,7 @@ import PhoneField from "~/containers/fields/PhoneField";
 import UnsavedChangesGuard from "~/containers/UnsavedChangesGuard";
 import { newPasswordSchema } from "~/domain/accountRules";
 import { buildOptions } from "~/domain/options";
+import { isCompletePhoneNumber } from "~/domain/phoneNumbers";
 import { useRuntime } from "~/hooks/useRuntime";
 
 import { INVALID_INVITATION_MESSAGE } from "./messages";
@@ -20,11 +21,11 @@ import { INVALID_INVITATION_MESSAGE } from "./messages";
 const MFA_OPTIONS = buildOptions({
   totp: {
     label: "Authenticator app",
-    description: "The safest choice. The code comes from an app on your phone.",
+    description: "The more secure choice",
   },
   sms: {
     label: "Text message",
-    description: "The code is sent to your mobile number.",
+    description: "Sent to your mobile number",
   },
 });
 
@@ -34,9 +35,10 @@ const schema = object({
   phone: string().when("mfaMethod", {
     is: "sms",
     then: (phone) =>
-      phone.matches(
-        /^\+(1\d{10}|[2-9]\d{7,14})$/,
+      phone.test(
+        "isComplete",
         "Enter your full mobile number, with its area code.",
+        isCompletePhoneNumber,
       ),
     otherwise: (phone) => phone.strip(),
   }),
@@ -76,7 +78,12 @@ export default function AccountSetupForm({ invitation }) {
         options={MFA_OPTIONS.filter(({ value }) => mfaMethods.includes(value))}
       />
       {mfaMethod === "sms" && (
-        <PhoneField name="phone" label="Mobile number" autoComplete="tel" />
+        <PhoneField
+          autoFocus={!phone}
+          name="phone"
+          label="Mobile number"
+          autoComplete="tel"
+        />
       )}
       <UnsavedChangesGuard />
     </AccountFormScreen>

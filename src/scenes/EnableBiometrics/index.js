@@ -25,7 +25,7 @@ export default function EnableBiometrics() {
         <EmptyState
           icon={icon}
           title={`Unlock with ${name}`}
-          message="Offramp locks when you leave it for 5 minutes. Get back in without typing your password."
+          message="Offramp locks when you step away. Get back in without typing your password."
         />
         {errorMessage ? (
           <Notice tone="red" message={errorMessage} />
@@ -43,7 +43,7 @@ export default function EnableBiometrics() {
           variant="tonal"
           onPress={preferences.disableBiometrics}
         />
-        <Button label="Turn on" icon={icon} onPress={enableBiometrics} />
+        <Button label="Turn on" onPress={enableBiometrics} />
       </Footer>
     </Screen>
   );

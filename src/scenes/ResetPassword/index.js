@@ -37,7 +37,7 @@ export default function ResetPassword({ navigation, route }) {
       title={email ? "Check your email" : "Choose a new password"}
       message={
         email
-          ? `If ${email} has an account, a code is on its way. It works for 1 hour.`
+          ? `If ${email} has an account, we sent it a link and a code. Both work for one hour.`
           : "This signs you out on every phone. Drafts and unsent cases are kept."
       }
       footer={<Button {...getSubmitButtonProps("Save password")} />}

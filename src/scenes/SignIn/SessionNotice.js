@@ -18,7 +18,7 @@ export default function SessionNotice({ hasSubmitError }) {
       <Notice
         tone="yellow"
         icon="cloud-off-outline"
-        title="Your session has ended, and you are offline."
+        title="Session ended. You are offline."
         message="You can still record an assessment. It is sent after you sign in."
       >
         <Button
@@ -38,7 +38,7 @@ export default function SessionNotice({ hasSubmitError }) {
         <Notice
           tone={endReason === "user_deactivated" ? "red" : "blue"}
           title={getErrorMessage({ code: endReason })}
-          message="Anything unsent is still saved on this phone."
+          message="Unsent work is kept on this phone."
         />
       )}
       {!isOnline && (

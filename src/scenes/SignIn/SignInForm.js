@@ -21,7 +21,7 @@ export default function SignInForm() {
   const navigation = useNavigation();
   const { auth } = useRuntime();
   const expiredEmail = useSession((state) => state.expiredUser?.email);
-  const { form, submitForm, submitErrorCode, getSubmitButtonProps } =
+  const { form, submitForm, submitError, getSubmitButtonProps } =
     useAccountForm({
       schema,
       defaultValues: { email: expiredEmail ?? "", password: "" },
@@ -39,7 +39,7 @@ export default function SignInForm() {
 
   return (
     <FormProvider {...form}>
-      <SessionNotice hasSubmitError={Boolean(submitErrorCode)} />
+      <SessionNotice hasSubmitError={Boolean(submitError)} />
       <EmailField
         enterKeyHint="next"
         submitBehavior="submit"

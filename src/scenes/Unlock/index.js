@@ -36,7 +36,7 @@ export default function Unlock() {
           <UnlockTitle
             subtitle={
               isRestricted
-                ? `Unlock to record an assessment as ${displayName}`
+                ? `Record an assessment as ${displayName}`
                 : `Signed in as ${displayName}`
             }
             isCompact={isCompact}
