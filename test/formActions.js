@@ -13,3 +13,7 @@ export async function pressButton(user, name) {
     await screen.findByRole("button", { name, disabled: false }),
   );
 }
+
+export async function pressReturnKey(label) {
+  await fireEventAsync(screen.getByLabelText(label), "submitEditing");
+}
