@@ -23,7 +23,7 @@ const EVENT_FORMATTERS = {
   addendum_added: ({ caseNumber }) => `Added an addendum to ${caseNumber}`,
   referral_added: ({ caseNumber }) => `Added a referral to ${caseNumber}`,
   referral_outcome_recorded: ({ caseNumber }) =>
-    `Recorded an outcome for ${caseNumber}`,
+    `Set an outcome on ${caseNumber}`,
   queue_listed: ({ listSize }) => `Listed ${listSize} in the queue`,
   cases_searched: ({ listSize }) => `Searched and found ${listSize}`,
   cases_downloaded: ({ listSize }) => `Synced ${listSize} to their phone`,

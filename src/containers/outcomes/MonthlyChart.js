@@ -24,6 +24,9 @@ export default function MonthlyChart({ months }) {
     ...months.map(({ diversionRate }) => diversionRate ?? 0),
   );
 
+  const showLatestMonth = () =>
+    scrollViewRef.current?.scrollToEnd({ animated: false });
+
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -32,9 +35,8 @@ export default function MonthlyChart({ months }) {
       role="group"
       aria-label="Diversion rate by month"
       contentContainerStyle={styles.chart}
-      onContentSizeChange={() =>
-        scrollViewRef.current?.scrollToEnd({ animated: false })
-      }
+      onContentSizeChange={showLatestMonth}
+      onLayout={showLatestMonth}
     >
       {months.map((totals, index) => (
         <View

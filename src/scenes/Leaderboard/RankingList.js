@@ -1,8 +1,10 @@
 import { useState } from "react";
 
 import EmptyState from "~/components/EmptyState";
+import RowGroup from "~/components/RowGroup";
 import PagedList from "~/containers/PagedList";
 import { useUser } from "~/hooks/useUser";
+import { makeStyles } from "~/theme";
 
 import Achievements from "./Achievements";
 import RankingControls from "./RankingControls";
@@ -10,11 +12,13 @@ import {
   getTeamRanking,
   getTopRows,
   getUserRanking,
+  isOwnRowBelowTop,
   TOP_ROW_COUNT,
 } from "./rankings";
 
 /** The top of a ranking with the badges below it, or the whole ranking with the user's row pinned. */
 export default function RankingList({ query }) {
+  const styles = useStyles();
   const { teamId } = useUser();
   const [view, setView] = useState({ isTeams: false, isExpanded: false });
   const ranking = view.isTeams
@@ -50,7 +54,20 @@ export default function RankingList({ query }) {
           />
         }
       />
-      {view.isExpanded && ownRow && <Row ranking={ownRow} />}
+      {view.isExpanded && isOwnRowBelowTop(ranking) && (
+        <RowGroup style={styles.pinnedRow}>
+          <Row ranking={ownRow} />
+        </RowGroup>
+      )}
     </>
   );
 }
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  pinnedRow: {
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+  },
+}));

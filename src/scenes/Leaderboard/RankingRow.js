@@ -28,7 +28,7 @@ function RankingRow({
       leading={
         <View style={styles.leading}>
           <Text variant="label" style={styles.rank}>
-            {rank}
+            {points > 0 ? rank : "–"}
           </Text>
           {picture}
         </View>

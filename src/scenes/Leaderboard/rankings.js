@@ -24,11 +24,15 @@ export function getTeamRanking({ firstPage }, ownTeamId) {
   };
 }
 
-/** Returns the first rows. `ownRow` replaces the last one if it is not among them. */
-export function getTopRows({ rows, ownRow, getKey }) {
-  const topRows = rows.slice(0, TOP_ROW_COUNT);
-  if (!ownRow || topRows.some((row) => getKey(row) === getKey(ownRow))) {
-    return topRows;
-  }
-  return [...topRows.slice(0, -1), ownRow];
+export function isOwnRowBelowTop({ rows, ownRow, getKey }) {
+  const topKeys = rows.slice(0, TOP_ROW_COUNT).map(getKey);
+  return Boolean(ownRow) && !topKeys.includes(getKey(ownRow));
+}
+
+/** Returns the first rows. The user's row replaces the last one if it is not among them. */
+export function getTopRows(ranking) {
+  const topRows = ranking.rows.slice(0, TOP_ROW_COUNT);
+  return isOwnRowBelowTop(ranking)
+    ? [...topRows.slice(0, -1), ranking.ownRow]
+    : topRows;
 }

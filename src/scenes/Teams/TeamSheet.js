@@ -62,7 +62,7 @@ export default function TeamSheet({ team, onDismiss }) {
       <ChoiceField
         name="streakResetGapDays"
         label="Days off that end a streak"
-        hint="Choose 3 for a 24/48 rota, and 5 for 48/96"
+        hint="Choose 3 for a 24/48 schedule, and 5 for 48/96"
         options={gapOptions}
         minTileWidth={48}
       />

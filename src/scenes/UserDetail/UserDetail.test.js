@@ -48,7 +48,7 @@ test("asks before it resets a sign-in", async () => {
 
   await user.press(getButton(/Reset sign-in/));
 
-  expect(screen.getByText(/password and second step are erased/)).toBeVisible();
+  expect(screen.getByText(/lose their password and second step/)).toBeVisible();
   expect(api.getRequests(routeName)).toEqual([]);
 });
 

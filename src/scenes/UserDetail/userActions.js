@@ -28,7 +28,7 @@ export const USER_ACTIONS = [
     successMessage: "Sign-in reset and invitation sent",
     getConfirmation: ({ displayName, email }) => ({
       title: "Reset sign-in?",
-      message: `${displayName} is signed out everywhere, and their password and second step are erased. A new invitation goes to ${email}.`,
+      message: `${displayName} will be signed out everywhere, and lose their password and second step. A new invitation goes to ${email}.`,
     }),
     sendRequest: (api, params) =>
       api.POST("/users/{id}/reset-credentials", { params }),
@@ -42,7 +42,7 @@ export const USER_ACTIONS = [
     successMessage: "User deactivated",
     getConfirmation: ({ displayName }) => ({
       title: "Deactivate this user?",
-      message: `${displayName} is signed out and cannot sign in. Cases still unsent on their phone arrive only if you reactivate them.`,
+      message: `${displayName} will be signed out and unable to sign in. Cases still unsent on their phone arrive only if you reactivate them.`,
     }),
     sendRequest: (api, params) =>
       api.PATCH("/users/{id}", { params, body: { active: false } }),
