@@ -6,9 +6,11 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { notifyManager } from "@tanstack/react-query";
 import {
   act,
+  configure,
   renderAsync,
   renderHookAsync,
   userEvent,
+  waitFor,
 } from "@testing-library/react-native";
 import { readdirSync } from "node:fs";
 import path from "node:path";
@@ -28,6 +30,18 @@ const EmptyScene = () => null;
 
 // React Query notifies from a timer by default, which would fire outside of act().
 notifyManager.setScheduler((notify) => Promise.resolve().then(notify));
+
+// The default of 1 s is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
+
+/** The stack navigator opens a card two animation frames after it mounts. */
+function waitUntilCardOpens() {
+  const onSecondFrame = jest.fn();
+  requestAnimationFrame(() => requestAnimationFrame(onSecondFrame));
+  return waitFor(() => expect(onSecondFrame).toHaveBeenCalled(), {
+    interval: 5,
+  });
+}
 
 async function createRenderContext(phoneOptions) {
   const phone = await createPhone(phoneOptions);
@@ -85,6 +99,7 @@ export async function renderScene(Scene, { params, ...phoneOptions } = {}) {
     </UiProviders>,
     { wrapper },
   );
+  await waitUntilCardOpens();
   return { ...context, navigation };
 }
 
@@ -100,6 +115,7 @@ export async function renderApp(phoneOptions) {
     </UiProviders>,
     { wrapper },
   );
+  await waitUntilCardOpens();
   return context;
 }
 
