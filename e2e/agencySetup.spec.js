@@ -5,13 +5,14 @@ import {
   expect,
   getButton,
   getField,
+  getHeading,
+  getRadio,
+  openTab,
+  pickCsvFile,
+  sendRequest,
   signIn,
   test,
 } from "./support";
-import { pickCsvFile } from "./support/admin";
-import { getHeading, getRadio } from "./support/assessment";
-import { openTab } from "./support/navigation";
-import { sendRequest } from "./support/sendRequest";
 
 const SERVICES_CSV = [
   "\uFEFFCounty resource list",

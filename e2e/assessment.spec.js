@@ -1,25 +1,24 @@
 import {
   checkScreen,
   expect,
+  fillRequiredFields,
   getButton,
   getDeviceState,
   getField,
-  pickDate,
-  readDeviceStorage,
-  relaunch,
-  setDeviceState,
-  signIn,
-  test,
-  unlock,
-} from "./support";
-import {
-  fillRequiredFields,
   getHeading,
   getRadio,
   openAssessment,
+  pickDate,
   rateRisks,
+  readDeviceStorage,
+  relaunch,
+  scrollToHeading,
+  setDeviceState,
+  signIn,
   submitAssessment,
-} from "./support/assessment";
+  test,
+  unlock,
+} from "./support";
 
 const LONG_NARRATIVE = "".padEnd(
   4000,
@@ -28,13 +27,6 @@ const LONG_NARRATIVE = "".padEnd(
 
 async function getStorageSize(page) {
   return JSON.stringify(await readDeviceStorage(page)).length;
-}
-
-function scrollToSection(page, title) {
-  return getHeading(page, title).evaluate((heading) => {
-    heading.style.scrollMarginTop = "30px";
-    heading.scrollIntoView();
-  });
 }
 
 test("check 2: a fire responder gets the fire template", async ({
@@ -55,7 +47,7 @@ test("check 2: a fire responder gets the fire template", async ({
   await setDeviceState(page, { locationStatus: "timeout" });
   await expect(page.getByText("No GPS signal")).toBeVisible();
   await checkScreen(page, "assessment-no-fix");
-  await scrollToSection(page, "Disposition");
+  await scrollToHeading(page, "Disposition");
   await checkScreen(page, "assessment-fire");
 });
 
@@ -67,7 +59,7 @@ test("check 3: Submit with no needs shows an error on Needs", async ({
   await openAssessment(page);
   await rateRisks(page);
   await getRadio(page, "Diverted").click();
-  await scrollToSection(page, "Encounter");
+  await scrollToHeading(page, "Encounter");
 
   await getButton(page, "Submit assessment").click();
 
@@ -126,19 +118,19 @@ test("an autosaved draft survives a relaunch until it is discarded", async ({
   await getField(page, "Name").fill("Maria de los Angeles Featherstonehaugh");
   await getField(page, "Phone").fill("541 555 0142");
   await getRadio(page, "35–44").click();
-  await scrollToSection(page, "Subject");
+  await scrollToHeading(page, "Subject");
   await checkScreen(page, "assessment-police-subject");
 
   await fillRequiredFields(page);
   await getRadio(page, "Suicide risk 3, High").click();
   await getButton(page, "Call 988").click();
   expect((await getDeviceState(page)).openedUrls).toEqual(["tel:988"]);
-  await scrollToSection(page, "Risk");
+  await scrollToHeading(page, "Risk");
   await checkScreen(page, "assessment-police-risk");
 
   const previousSize = await getStorageSize(page);
   await getField(page, "Narrative").fill(LONG_NARRATIVE);
-  await scrollToSection(page, "Narrative");
+  await scrollToHeading(page, "Narrative");
   await checkScreen(page, "assessment-police-narrative");
   await expect
     .poll(() => getStorageSize(page))

@@ -1,15 +1,16 @@
 import {
   checkScreen,
+  downloadCsvFile,
   expect,
   getButton,
+  getDemoAgency,
   getField,
+  getHeading,
+  openTab,
   setOffline,
   signIn,
   test,
 } from "./support";
-import { downloadCsvFile, getDemoAgency } from "./support/admin";
-import { getHeading } from "./support/assessment";
-import { openTab } from "./support/navigation";
 
 async function openAuditLog(page, login) {
   await signIn(page, login);

@@ -1,28 +1,26 @@
 import {
   checkScreen,
   expect,
-  getButton,
-  getField,
-  setOffline,
-  signIn,
-  test,
-} from "./support";
-import {
+  expectCaseStatus,
   fillRequiredFields,
+  getButton,
+  getCheckbox,
+  getField,
   getHeading,
   getRadio,
-  openAssessment,
-  submitAssessment,
-} from "./support/assessment";
-import {
-  expectCaseStatus,
-  getCheckbox,
+  LONG_CASE,
+  LONG_NARRATIVE,
+  LONG_SERVICE,
   moveCase,
+  openAssessment,
   openCase,
   scrollToHeading,
-} from "./support/casework";
-import { LONG_CASE, LONG_NARRATIVE, LONG_SERVICE } from "./support/longContent";
-import { SERVICES } from "./support/sampleData";
+  SERVICES,
+  setOffline,
+  signIn,
+  submitAssessment,
+  test,
+} from "./support";
 
 test("check 7: a submitted narrative is read-only, and an addendum succeeds", async ({
   page,

@@ -1,22 +1,20 @@
 import {
   checkScreen,
   expect,
+  fillRequiredFields,
   getButton,
   getField,
-  relaunch,
-  setOffline,
-  signIn,
-  test,
-  unlock,
-} from "./support";
-import {
-  fillRequiredFields,
   getHeading,
   openAssessment,
   rateRisks,
+  relaunch,
   returnHome,
+  setOffline,
+  signIn,
   submitAssessment,
-} from "./support/assessment";
+  test,
+  unlock,
+} from "./support";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const HISTORY = [

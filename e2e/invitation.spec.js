@@ -1,24 +1,22 @@
 import {
   checkScreen,
+  computeTotpCode,
   expect,
+  expectAlert,
+  expectHome,
   getButton,
   getDeviceState,
   getField,
+  getHeading,
+  inviteResponder,
   openDeepLink,
   relaunch,
   setDeviceState,
+  signOut,
   test,
+  TOTP_PERIOD_MS,
   waitForSmsCode,
 } from "./support";
-import {
-  computeTotpCode,
-  expectAlert,
-  expectHeading,
-  expectHome,
-  inviteResponder,
-  signOut,
-  TOTP_PERIOD_MS,
-} from "./support/accounts";
 
 const PASSWORD = "harbor lantern gravel";
 
@@ -29,7 +27,7 @@ test("check 1: an invited responder signs in, enables biometrics and unlocks Hom
   const { link } = await inviteResponder(api, "Rosa Delgado");
 
   await relaunch(page, { initialUrl: link, biometricType: "face" });
-  await expectHeading(page, "Welcome, Rosa Delgado");
+  await expect(getHeading(page, "Welcome, Rosa Delgado")).toBeVisible();
   await checkScreen(page, "invitation-account");
 
   await getField(page, "New password").fill("password123");
@@ -44,11 +42,11 @@ test("check 1: an invited responder signs in, enables biometrics and unlocks Hom
   const code = await waitForSmsCode("+12065550188", () =>
     getButton(page, "Continue").click(),
   );
-  await expectHeading(page, "Check your messages");
+  await expect(getHeading(page, "Check your messages")).toBeVisible();
   await checkScreen(page, "enrollment-sms");
   await getField(page, "6-digit code").fill(code);
 
-  await expectHeading(page, "Unlock with Face ID");
+  await expect(getHeading(page, "Unlock with Face ID")).toBeVisible();
   await checkScreen(page, "biometrics-offer");
   await setDeviceState(page, { biometricResults: ["failed", "unavailable"] });
   await getButton(page, "Turn on").click();
@@ -76,11 +74,11 @@ test("enrolls an authenticator from a typed code, and refuses a replayed code", 
     await getField(page, "Work email").fill(email);
     await getField(page, "Password").fill(PASSWORD);
     await getField(page, "Password").press("Enter");
-    await expectHeading(page, "Open your authenticator");
+    await expect(getHeading(page, "Open your authenticator")).toBeVisible();
   }
 
   await getButton(page, "I have an invitation").click();
-  await expectHeading(page, "Join your agency");
+  await expect(getHeading(page, "Join your agency")).toBeVisible();
   await checkScreen(page, "invitation-code");
   await getField(page, "Invitation code").fill(code.toLowerCase());
   await getButton(page, "Continue").click();

@@ -1,21 +1,19 @@
 import {
   checkScreen,
   expect,
+  fillRequiredFields,
+  getDemoAgency,
+  getRadio,
+  openAssessment,
+  openTab,
   relaunch,
+  returnHome,
   setOffline,
   signIn,
+  submitAssessment,
   test,
   unlock,
 } from "./support";
-import { getDemoAgency } from "./support/admin";
-import {
-  fillRequiredFields,
-  getRadio,
-  openAssessment,
-  returnHome,
-  submitAssessment,
-} from "./support/assessment";
-import { openTab } from "./support/navigation";
 
 const getGroup = (page, name) => page.getByRole("group", { name });
 

@@ -1,8 +1,12 @@
 import {
   checkScreen,
   expect,
+  expectAlert,
+  expectHome,
   getButton,
   getField,
+  getHeading,
+  openTab,
   relaunch,
   setDeviceState,
   setOffline,
@@ -10,7 +14,6 @@ import {
   test,
   unlock,
 } from "./support";
-import { expectAlert, expectHeading, expectHome } from "./support/accounts";
 
 async function backgroundApp(page, duration) {
   await setDeviceState(page, { appState: "background" });
@@ -25,7 +28,7 @@ test("locks after 5 background or 30 idle minutes, and keeps the open form", asy
   await page.clock.install();
   await relaunch(page);
   await signIn(page, agency.police);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await getButton(page, "Change password").click();
   const openField = getField(page, "New password");
   await openField.fill("half");
@@ -34,7 +37,7 @@ test("locks after 5 background or 30 idle minutes, and keeps the open form", asy
   await expect(openField).toBeVisible();
 
   await backgroundApp(page, "05:00");
-  await expectHeading(page, "Offramp is locked");
+  await expect(getHeading(page, "Offramp is locked")).toBeVisible();
   await expect(openField).toBeHidden();
   await checkScreen(page, "unlock-password");
   await unlock(page, agency.police);
@@ -46,7 +49,7 @@ test("locks after 5 background or 30 idle minutes, and keeps the open form", asy
   await expect(openField).toBeVisible();
 
   await page.clock.fastForward("10:00");
-  await expectHeading(page, "Offramp is locked");
+  await expect(getHeading(page, "Offramp is locked")).toBeVisible();
   await unlock(page, agency.police);
   await expect(openField).toHaveValue("half typed");
 });
@@ -71,7 +74,7 @@ test("requires the password after 3 failed prompts, also offline and after a rel
   await getButton(page, "Use password").click();
   await checkScreen(page, "unlock-password-chosen");
   await getButton(page, "Sign out").click();
-  await expectHeading(page, "Sign out?");
+  await expect(getHeading(page, "Sign out?")).toBeVisible();
   await checkScreen(page, "unlock-sign-out");
 
   await relaunch(page, { defaultBiometricResult: "failed" });
@@ -98,12 +101,12 @@ test("waits for unavailable secure storage without losing the session", async ({
   await signIn(page, agency.police);
 
   await relaunch(page, { failingMethods: ["secureStore.getItem"] });
-  await expectHeading(page, "Secure storage is unavailable");
+  await expect(getHeading(page, "Secure storage is unavailable")).toBeVisible();
   await checkScreen(page, "storage-unavailable");
 
   await relaunch(page, { failingMethods: ["secureStore.setItem"] });
   await unlock(page, agency.police);
-  await expectHeading(page, "This phone could not save");
+  await expect(getHeading(page, "This phone could not save")).toBeVisible();
   await checkScreen(page, "storage-write-failed");
   await getButton(page, "OK").click();
   await expectHome(page);

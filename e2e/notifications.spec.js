@@ -1,9 +1,15 @@
 import {
   checkScreen,
   expect,
+  expectCaseOpen,
+  expectCaseStatus,
   getButton,
+  getCaseNumber,
   getDeviceState,
+  getHeading,
   listMessages,
+  moveCase,
+  openCase,
   relaunch,
   setDeviceState,
   signIn,
@@ -11,14 +17,6 @@ import {
   test,
   unlock,
 } from "./support";
-import { getHeading } from "./support/assessment";
-import {
-  expectCaseOpen,
-  expectCaseStatus,
-  getCaseNumber,
-  moveCase,
-  openCase,
-} from "./support/casework";
 
 async function listPresentedNotifications(page) {
   return (await getDeviceState(page)).presentedNotifications;

@@ -1,23 +1,22 @@
 import {
   checkScreen,
   expect,
+  fillRequiredFields,
   getButton,
   getField,
+  getHeading,
+  getRadio,
+  getRow,
+  openAssessment,
   readDeviceStorage,
   relaunch,
+  returnHome,
   setOffline,
   signIn,
+  submitAssessment,
   test,
   unlock,
 } from "./support";
-import {
-  fillRequiredFields,
-  getHeading,
-  getRadio,
-  openAssessment,
-  returnHome,
-  submitAssessment,
-} from "./support/assessment";
 
 const TEXT_BY_LABEL = {
   "Location note": "5th Ave underpass",
@@ -31,8 +30,6 @@ const CASE_CONTENTS = [
   ...["44.05207", "-123.08675", "35_44", "mental_health", "diverted"],
   ...["misdemeanor", "riskSuicide", "encounterAt", "consent"],
 ];
-
-const getRow = (page, name) => page.getByRole("button", { name });
 
 /** Returns the case contents that storage holds as plain text or as base64. */
 async function findReadableContents(page) {

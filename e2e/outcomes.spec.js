@@ -1,15 +1,17 @@
 import {
   checkScreen,
   createApiClient,
+  downloadCsvFile,
   expect,
   getButton,
+  getDemoAgency,
+  getHeading,
+  getRadio,
   pickDate,
+  scrollToHeading,
   signIn,
   test,
 } from "./support";
-import { downloadCsvFile, getDemoAgency } from "./support/admin";
-import { getHeading, getRadio } from "./support/assessment";
-import { scrollToHeading } from "./support/navigation";
 
 test("shows the agency's figures, a team's and every service's", async ({
   page,

@@ -1,21 +1,20 @@
 import {
   checkScreen,
   expect,
+  expectAlert,
+  expectHome,
   getButton,
   getField,
+  getHeading,
   openDeepLink,
+  openTab,
   relaunch,
   signIn,
   submitCredentials,
   test,
   unlock,
-} from "./support";
-import {
-  expectAlert,
-  expectHeading,
-  expectHome,
   waitForAccountMail,
-} from "./support/accounts";
+} from "./support";
 
 const NEW_PASSWORD = "copper meadow whistle";
 
@@ -30,12 +29,12 @@ test("resets a password from its mail, which ends other sessions and open challe
 
   await getField(page, "Work email").fill(police.email);
   await getButton(page, "Forgot password?").click();
-  await expectHeading(page, "Forgot your password?");
+  await expect(getHeading(page, "Forgot your password?")).toBeVisible();
   await checkScreen(page, "reset-request");
   const { link } = await waitForAccountMail(police.email, () =>
     getButton(page, "Send reset email").click(),
   );
-  await expectHeading(page, "Check your email");
+  await expect(getHeading(page, "Check your email")).toBeVisible();
   await checkScreen(page, "reset-sent");
 
   await getField(page, "Reset code").fill("7KQM-X2PD-9RTW");
@@ -50,7 +49,9 @@ test("resets a password from its mail, which ends other sessions and open challe
   const sharedPhone = await openPhone();
   await signIn(sharedPhone, fire);
   await openDeepLink(sharedPhone, link);
-  await expectHeading(sharedPhone, "Sign out to reset a password?");
+  await expect(
+    getHeading(sharedPhone, "Sign out to reset a password?"),
+  ).toBeVisible();
   await checkScreen(sharedPhone, "reset-other-user");
   await getButton(sharedPhone, "Sign out and continue").click();
   await getField(sharedPhone, "New password").fill("password123");
@@ -66,7 +67,7 @@ test("resets a password from its mail, which ends other sessions and open challe
   await expect(otherPhone.getByText("You were signed out.")).toBeVisible();
   await checkScreen(otherPhone, "signin-revoked");
   await getField(page, "6-digit code").fill(staleCode);
-  await expectHeading(page, "You need a new code");
+  await expect(getHeading(page, "You need a new code")).toBeVisible();
   await checkScreen(page, "verify-expired");
 });
 
@@ -75,9 +76,9 @@ test("changes the password, which then unlocks the app", async ({
   agency,
 }) => {
   await signIn(page, agency.fire);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await getButton(page, "Change password").click();
-  await expectHeading(page, "Choose a new password");
+  await expect(getHeading(page, "Choose a new password")).toBeVisible();
   await checkScreen(page, "password-empty");
 
   await getField(page, "Current password").fill("not the password");
@@ -88,7 +89,7 @@ test("changes the password, which then unlocks the app", async ({
 
   await getField(page, "Current password").fill(agency.fire.password);
   await getButton(page, "Save password").click();
-  await expectHeading(page, "Settings");
+  await expect(getHeading(page, "Settings")).toBeVisible();
 
   await relaunch(page);
   await unlock(page, { password: NEW_PASSWORD });

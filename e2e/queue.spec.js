@@ -1,21 +1,20 @@
 import {
   checkScreen,
   expect,
+  expectCaseStatus,
   getButton,
+  getCaseNumber,
+  getCheckbox,
   getField,
+  getHeading,
+  getRadio,
+  openCase,
   relaunch,
   setOffline,
   signIn,
   test,
   unlock,
 } from "./support";
-import { getHeading, getRadio } from "./support/assessment";
-import {
-  expectCaseStatus,
-  getCaseNumber,
-  getCheckbox,
-  openCase,
-} from "./support/casework";
 
 const CLOCK_OFFSET_MS = 49 * 60 * 60 * 1000;
 

@@ -1,19 +1,17 @@
 import {
   checkScreen,
   expect,
-  getButton,
-  getField,
-  signIn,
-  test,
-} from "./support";
-import {
   fillRequiredFields,
+  getButton,
+  getCheckbox,
+  getField,
   getHeading,
   getRadio,
   openAssessment,
+  signIn,
   submitAssessment,
-} from "./support/assessment";
-import { getCheckbox } from "./support/casework";
+  test,
+} from "./support";
 
 test("check 6: without consent the referral picker is disabled and says why", async ({
   page,

@@ -2,20 +2,17 @@ import {
   checkScreen,
   expect,
   getButton,
+  getCheckbox,
   getDeviceState,
   getField,
+  getHeading,
+  LONG_SERVICE,
+  openTab,
+  SERVICES,
   setOffline,
   signIn,
   test,
 } from "./support";
-import { getHeading } from "./support/assessment";
-import { getCheckbox } from "./support/casework";
-import { SERVICES } from "./support/sampleData";
-import { LONG_SERVICE } from "./support/longContent";
-
-function openServices(page) {
-  return page.getByRole("tab", { name: "Services" }).click();
-}
 
 test("a responder finds and calls a service offline", async ({
   page,
@@ -25,7 +22,7 @@ test("a responder finds and calls a service offline", async ({
   const callButtons = getButton(page, /^Call /);
   await api.admin.addServices([...SERVICES, LONG_SERVICE]);
   await signIn(page, agency.police);
-  await openServices(page);
+  await openTab(page, "Services");
   await expect(callButtons).toHaveCount(7);
   await checkScreen(page, "services-list");
 
@@ -58,7 +55,7 @@ test("an admin adds, deactivates and deletes a service", async ({
   api,
 }) => {
   await signIn(page, agency.admin);
-  await openServices(page);
+  await openTab(page, "Services");
   await expect(getHeading(page, "Add your first service")).toBeVisible();
   await checkScreen(page, "services-first-use");
 

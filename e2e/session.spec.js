@@ -1,22 +1,23 @@
 import {
   checkScreen,
   expect,
+  expectHome,
+  fillRequiredFields,
   getButton,
   getField,
+  getHeading,
+  openAssessment,
+  openTab,
   relaunch,
+  returnHome,
   setOffline,
   signIn,
+  signOut,
+  submitAssessment,
   test,
   unlock,
   waitForSmsCode,
 } from "./support";
-import { expectHeading, expectHome, signOut } from "./support/accounts";
-import {
-  fillRequiredFields,
-  openAssessment,
-  returnHome,
-  submitAssessment,
-} from "./support/assessment";
 
 const LOCATION_NOTE = "Transit center, bay 4";
 
@@ -37,7 +38,7 @@ test.beforeEach(async ({ page, agency }) => {
   await page.clock.install();
   await relaunch(page);
   await signIn(page, agency.police);
-  await expectHeading(page, "No assessments yet");
+  await expect(getHeading(page, "No assessments yet")).toBeVisible();
 });
 
 test("warns before expiry and renews the session, until the user is deactivated", async ({
@@ -79,21 +80,21 @@ test("keeps a queued case through expiry, apart from the next user of a shared p
   await openAssessment(page);
   await recordEncounter(page);
   await returnHome(page);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await getButton(page, "Sign out").click();
   await expect(page.getByRole("dialog")).toContainText("1 unsynced case");
   await checkScreen(page, "settings-sign-out-unsynced");
   await getButton(page, "Stay signed in").click();
 
   await page.clock.fastForward("12:00:00");
-  await expectHeading(page, "Sign in");
+  await expect(getHeading(page, "Sign in")).toBeVisible();
   await setOffline(page, false);
   await expect(page.getByText("Your 12-hour session has ended.")).toBeVisible();
   await expect(getField(page, "Work email")).toHaveValue(agency.police.email);
   await checkScreen(page, "signin-expired");
 
   await signIn(page, agency.fire);
-  await expectHeading(page, "No assessments yet");
+  await expect(getHeading(page, "No assessments yet")).toBeVisible();
   await signOut(page);
   expect(await api.coordinator.get("/cases")).toMatchObject({ items: [] });
 
@@ -112,15 +113,15 @@ test("records an assessment after expiry with no connection, and sends it after 
   await checkScreen(page, "signin-record-offline");
 
   await getButton(page, "Record an assessment").click();
-  await expectHeading(page, "Offramp is locked");
+  await expect(getHeading(page, "Offramp is locked")).toBeVisible();
   await checkScreen(page, "unlock-restricted");
   await unlock(page, agency.police);
-  await expectHeading(page, "Encounter");
+  await expect(getHeading(page, "Encounter")).toBeVisible();
   await checkScreen(page, "assessment-restricted");
   await recordEncounter(page);
   await setOffline(page, false);
   await getButton(page, "Continue").click();
-  await expectHeading(page, "Assessment saved");
+  await expect(getHeading(page, "Assessment saved")).toBeVisible();
   await checkScreen(page, "session-recorded-offline");
   await getButton(page, "Done").click();
   expect(await api.coordinator.get("/cases")).toMatchObject({ items: [] });

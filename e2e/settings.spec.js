@@ -3,11 +3,11 @@ import {
   expect,
   getButton,
   getDeviceState,
+  getHeading,
   relaunch,
   signIn,
   test,
 } from "./support";
-import { expectHeading } from "./support/accounts";
 
 test("keeps a responder's settings over a relaunch, and signs out", async ({
   openPhone,
@@ -40,10 +40,10 @@ test("keeps a responder's settings over a relaunch, and signs out", async ({
   await checkScreen(page, "settings-notifications-denied");
 
   await getButton(page, "Sign out").click();
-  await expectHeading(page, "Sign out?");
+  await expect(getHeading(page, "Sign out?")).toBeVisible();
   await checkScreen(page, "settings-sign-out");
   await getButton(page, "Sign out").click();
-  await expectHeading(page, "Sign in");
+  await expect(getHeading(page, "Sign in")).toBeVisible();
 
   await relaunch(page, { biometricType: null });
   await signIn(page, agency.admin);

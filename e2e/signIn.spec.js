@@ -1,19 +1,17 @@
 import {
+  buildWrongCode,
   checkScreen,
   expect,
+  expectAlert,
+  expectHome,
   getButton,
   getField,
+  getHeading,
   setOffline,
   submitCredentials,
   test,
   waitForSmsCode,
 } from "./support";
-import {
-  buildWrongCode,
-  expectAlert,
-  expectHeading,
-  expectHome,
-} from "./support/accounts";
 
 test("signs in after being offline, a timeout, a wrong password and a wrong code", async ({
   page,
@@ -21,7 +19,7 @@ test("signs in after being offline, a timeout, a wrong password and a wrong code
 }) => {
   const { police } = agency;
   await page.clock.install();
-  await expectHeading(page, "Sign in");
+  await expect(getHeading(page, "Sign in")).toBeVisible();
   await checkScreen(page, "signin-empty");
 
   await getButton(page, "Continue").click();
@@ -71,7 +69,7 @@ test("locks sign-in after five wrong codes", async ({ page, agency }) => {
     await expect(getField(page, "6-digit code")).toHaveValue("");
   }
   await getField(page, "6-digit code").fill(wrongCode);
-  await expectHeading(page, "Sign-in is locked");
+  await expect(getHeading(page, "Sign-in is locked")).toBeVisible();
   await checkScreen(page, "verify-locked");
 
   await getButton(page, "Start again").click();

@@ -4,18 +4,18 @@ import {
   checkScreen,
   expect,
   getButton,
+  getDemoAgency,
   getField,
+  getHeading,
+  getRadio,
+  getRow,
+  openTab,
   signIn,
   test,
   waitForMessage,
 } from "./support";
-import { getDemoAgency } from "./support/admin";
-import { getHeading, getRadio } from "./support/assessment";
-import { openTab } from "./support/navigation";
 
 const LONG_NAME = "Alexandria Montgomery-Featherstonehaugh de la Cruz";
-
-const getRow = (page, name) => page.getByRole("button", { name });
 
 async function openUsers(page, login) {
   await signIn(page, login);

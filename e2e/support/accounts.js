@@ -2,9 +2,9 @@ import { createHmac, randomUUID } from "node:crypto";
 
 import { expect } from "@playwright/test";
 
-import { getHeading } from "./assessment";
+import { getButton, getHeading } from "./locators";
 import { waitForMessage } from "./messages";
-import { getButton } from "./signIn";
+import { openTab } from "./navigation";
 
 const BASE32_ALPHABET = "ABCDEFGHIJKLMNOPQRSTUVWXYZ234567";
 export const TOTP_PERIOD_MS = 30_000;
@@ -51,10 +51,6 @@ export async function inviteResponder(api, displayName) {
   return { email, ...mail };
 }
 
-export async function expectHeading(page, name) {
-  await expect(getHeading(page, name)).toBeVisible();
-}
-
 export async function expectAlert(page, text) {
   await expect(page.getByRole("alert").filter({ hasText: text })).toBeVisible();
 }
@@ -66,8 +62,8 @@ export async function expectHome(page) {
 }
 
 export async function signOut(page) {
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await getButton(page, "Sign out").click();
   await getButton(page.getByRole("dialog"), "Sign out").click();
-  await expectHeading(page, "Sign in");
+  await expect(getHeading(page, "Sign in")).toBeVisible();
 }

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 
+import { getButton } from "./locators";
 import { sendRequest } from "./sendRequest";
-import { getButton } from "./signIn";
 
 /** Returns the logins of the demo agency, which has six months of history. Tests share it, so they only read. */
 export function getDemoAgency() {

@@ -1,14 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { getButton } from "./signIn";
-
-export function getRadio(scope, label) {
-  return scope.getByRole("radio", { name: label, exact: true });
-}
-
-export function getHeading(page, title) {
-  return page.getByRole("heading", { name: title, exact: true });
-}
+import { getButton, getHeading, getRadio } from "./locators";
 
 /** Opens a blank assessment from Home. */
 export async function openAssessment(page) {

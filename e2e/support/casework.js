@@ -1,14 +1,9 @@
 import { expect } from "@playwright/test";
 
-import { getRadio } from "./assessment";
-import { getButton, getField } from "./signIn";
+import { getButton, getField, getRadio } from "./locators";
 
 export function getCaseNumber({ id }) {
   return `${id.slice(0, 4)}-${id.slice(4, 8)}`.toUpperCase();
-}
-
-export function getCheckbox(page, label) {
-  return page.getByRole("checkbox", { name: new RegExp(`^${label}`) });
 }
 
 /** Opens `caseRecord` from a list that shows case numbers. */
@@ -36,13 +31,4 @@ export async function moveCase(page, label, note = "") {
   await getField(page, "Note").fill(note);
   await getButton(page, `Move to ${label}`).click();
   await expect(page.getByRole("dialog")).toBeHidden();
-}
-
-export function scrollToHeading(page, title) {
-  return page
-    .getByRole("heading", { name: title, exact: true })
-    .evaluate((heading) => {
-      heading.style.scrollMarginTop = "32px";
-      heading.scrollIntoView();
-    });
 }

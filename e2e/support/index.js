@@ -1,24 +1,17 @@
 export { expect } from "@playwright/test";
 
-export { checkScreen } from "./checkScreen";
-export { createApiClient } from "./createApiClient";
-export { test } from "./fixtures";
-export { listMessages, waitForMessage, waitForSmsCode } from "./messages";
-export {
-  getDeviceState,
-  openDeepLink,
-  pickDate,
-  readDeviceStorage,
-  relaunch,
-  runBackgroundTask,
-  setDeviceState,
-  setOffline,
-  tapNotification,
-} from "./phone";
-export {
-  getButton,
-  getField,
-  signIn,
-  submitCredentials,
-  unlock,
-} from "./signIn";
+export * from "./accounts";
+export * from "./admin";
+export * from "./assessment";
+export * from "./casework";
+export * from "./checkScreen";
+export * from "./createApiClient";
+export * from "./fixtures";
+export * from "./locators";
+export * from "./longContent";
+export * from "./messages";
+export * from "./navigation";
+export * from "./phone";
+export * from "./sampleData";
+export * from "./sendRequest";
+export * from "./signIn";

@@ -1,15 +1,7 @@
 import { expect } from "@playwright/test";
 
+import { getButton, getField } from "./locators";
 import { waitForSmsCode } from "./messages";
-
-/** Unlike `getByLabel`, a role query ignores the screens under the current one. */
-export function getField(page, label) {
-  return page.getByRole("textbox", { name: label, exact: true });
-}
-
-export function getButton(page, label) {
-  return page.getByRole("button", { name: label, exact: true });
-}
 
 /** Submits the Sign in screen and returns the code that is sent by SMS. */
 export async function submitCredentials(page, { email, password, phone }) {
