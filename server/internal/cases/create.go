@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"offramp/server/api"
 	"offramp/server/internal/apperror"
@@ -17,11 +16,6 @@ import (
 
 // maxClockSkew is how far ahead a phone's clock can run before its times say nothing about order.
 const maxClockSkew = 24 * time.Hour
-
-const incrementOwnCounterSQL = `
-	INSERT INTO sync_counters (user_id, value) VALUES (?, ?)
-	ON CONFLICT (user_id) DO UPDATE SET value = sync_counters.value + excluded.value
-	RETURNING value`
 
 var errIDInUse = apperror.NewFieldError("id", api.FieldErrorCodeDuplicate, "belongs to another record")
 
@@ -40,16 +34,7 @@ func (s *Service) CreateCases(ctx context.Context, actor model.Actor, payloads [
 		s.addCaseRows(&rows, actor, record, events)
 		createdCases = append(createdCases, describeNewCase(actor, record, events))
 	}
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var lastSequence int64
-		if err := tx.Raw(incrementOwnCounterSQL, actor.UserID, len(rows.cases)).Scan(&lastSequence).Error; err != nil {
-			return err
-		}
-		for index := range rows.cases {
-			rows.cases[index].SyncSequence = lastSequence - int64(len(rows.cases)-1-index)
-		}
-		return rows.insertRows(tx)
-	})
+	err := database.InsertAllAfter(s.DB.WithContext(ctx), buildCounterIncrement(actor.UserID, len(payloads)), rows.listTables()...)
 	if len(payloads) == 1 && database.IsAnyUniqueViolation(err) {
 		return nil, s.classifyViolation(ctx, actor, payloads[0].ID, err)
 	}
@@ -104,7 +89,7 @@ func buildArrivalEvents(record model.Case) []model.StatusEvent {
 }
 
 func (s *Service) addCaseRows(rows *rowSet, actor model.Actor, record model.Case, events []model.StatusEvent) {
-	rows.cases = append(rows.cases, record)
+	rows.cases = append(rows.cases, buildNewCaseRow(record, len(rows.cases)))
 	rows.statusEvents = append(rows.statusEvents, events...)
 	rows.awards = append(rows.awards, leaderboard.NewCaseAward(record, actor.StreakResetGapDays))
 	rows.addAuditEntry(actor, api.AuditEventTypeCaseCreated, record.ID, record.QueuedAt, record.SubmittedAt)

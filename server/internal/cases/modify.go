@@ -8,7 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"offramp/server/api"
-	"offramp/server/internal/apperror"
+	"offramp/server/internal/database"
 	"offramp/server/internal/model"
 )
 
@@ -25,12 +25,9 @@ type modification struct {
 func (s *Service) modifyCase(ctx context.Context, actor model.Actor, caseID uuid.UUID, receipts []model.OutboxReceipt, modify func(*modification) error) error {
 	m := modification{rowSet: rowSet{receipts: receipts}}
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var syncSequence int64
-		creatorID := queryReadableCases(tx, actor).Select("created_by").Where("id = ?", caseID)
-		err := tx.Raw("UPDATE sync_counters SET value = value + 1 WHERE user_id = (?) RETURNING value", creatorID).
-			Take(&syncSequence).Error
+		syncSequence, err := incrementCreatorCounter(tx, actor, caseID)
 		if err != nil {
-			return apperror.ReplaceNotFound(err, errCaseNotFound)
+			return err
 		}
 		if m.target, err = loadCase(tx, actor, caseID); err != nil {
 			return err
@@ -40,17 +37,10 @@ func (s *Service) modifyCase(ctx context.Context, actor model.Actor, caseID uuid
 		if err := modify(&m); err != nil {
 			return err
 		}
-		if err := m.insertRows(tx); err != nil {
-			return err
-		}
-		return tx.Table("cases").Where("id = ?", caseID).Updates(map[string]any{
-			"status":        m.target.Status,
-			"resolved_at":   m.target.ResolvedAt,
-			"ended_at":      m.target.EndedAt,
-			"version":       m.target.Version,
-			"updated_at":    m.now,
-			"sync_sequence": syncSequence,
-		}).Error
+		update := gorm.Expr(`UPDATE cases SET status = ?, resolved_at = ?, ended_at = ?, version = ?, updated_at = ?, sync_sequence = ?
+			WHERE id = ? RETURNING id`,
+			m.target.Status, m.target.ResolvedAt, m.target.EndedAt, m.target.Version, m.now, syncSequence, caseID)
+		return database.InsertAllAfter(tx, update, m.listTables()...)
 	})
 	if err != nil {
 		return err

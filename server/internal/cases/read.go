@@ -9,6 +9,7 @@ import (
 
 	"offramp/server/api"
 	"offramp/server/internal/audit"
+	"offramp/server/internal/database"
 	"offramp/server/internal/model"
 	"offramp/server/internal/validation"
 )
@@ -22,7 +23,7 @@ func (s *Service) GetCase(ctx context.Context, actor model.Actor, caseID uuid.UU
 	}
 	var rows rowSet
 	rows.addAuditEntry(actor, api.AuditEventTypeCaseViewed, caseID, now, now)
-	if err := rows.insertRows(db); err != nil {
+	if err := database.InsertAll(db, rows.listTables()...); err != nil {
 		return api.Case{}, fmt.Errorf("record view of caseID=%s: %w", caseID, err)
 	}
 	return loadedCase, nil
@@ -59,7 +60,7 @@ func (s *Service) RecordView(ctx context.Context, actor model.Actor, payload api
 	}
 	rows := rowSet{receipts: receipts}
 	rows.addAuditEntry(actor, api.AuditEventTypeCaseViewed, payload.CaseID, clampDeviceTime(payload.At, now), now)
-	return rows.insertRows(db)
+	return database.InsertAll(db, rows.listTables()...)
 }
 
 // authorizeView also accepts a case that actor accessed in an earlier role,

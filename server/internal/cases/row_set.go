@@ -4,18 +4,16 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"offramp/server/api"
 	"offramp/server/internal/audit"
-	"offramp/server/internal/database"
 	"offramp/server/internal/model"
 )
 
 // rowSet collects the new rows of one write, so that a single statement inserts them.
 type rowSet struct {
 	receipts      []model.OutboxReceipt
-	cases         []model.Case
+	cases         []newCaseRow
 	searchEntries []model.CaseSearchEntry
 	statusEvents  []model.StatusEvent
 	referrals     []model.Referral
@@ -40,7 +38,10 @@ func (r *rowSet) addNotification(notification model.Notification, delivery *mode
 	}
 }
 
-func (r *rowSet) insertRows(db *gorm.DB) error {
-	return database.InsertAll(db, r.receipts, r.cases, r.searchEntries, r.statusEvents, r.referrals,
-		r.addenda, r.awards, r.auditEntries, r.notifications, r.deliveries)
+// listTables returns the rows of each table, for database.InsertAll.
+func (r *rowSet) listTables() []any {
+	return []any{
+		r.receipts, r.cases, r.searchEntries, r.statusEvents, r.referrals,
+		r.addenda, r.awards, r.auditEntries, r.notifications, r.deliveries,
+	}
 }

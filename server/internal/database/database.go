@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -27,7 +26,7 @@ func Open(ctx context.Context, databaseURL string, poolSize int) (*gorm.DB, erro
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUTCCodec))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(connectionMaxIdleTime)
@@ -60,14 +59,4 @@ func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
 	return connectionConfig, nil
-}
-
-// registerUTCCodec makes scanned timestamps independent of the host's time zone.
-func registerUTCCodec(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }

@@ -16,8 +16,13 @@ import (
 // Each element of rowSets is a slice of models, which can be empty, or a pointer to one model.
 // Unlike DB.Create, it runs no hooks and does not read generated values back.
 func InsertAll(db *gorm.DB, rowSets ...any) error {
-	var inserts []string
-	var arguments []any
+	return InsertAllAfter(db, gorm.Expr("SELECT"), rowSets...)
+}
+
+// InsertAllAfter is InsertAll with a statement that runs before the inserts. firstStep is a SELECT or has
+// a RETURNING clause, and an expression in rowSets can read its result as the table first_step.
+func InsertAllAfter(db *gorm.DB, firstStep clause.Expr, rowSets ...any) error {
+	steps, arguments := []string{"first_step AS (?)"}, []any{firstStep}
 	for index, rows := range rowSets {
 		value := reflect.Indirect(reflect.ValueOf(rows))
 		if value.Kind() == reflect.Slice && value.Len() == 0 {
@@ -29,13 +34,11 @@ func InsertAll(db *gorm.DB, rowSets ...any) error {
 		if err := statement.Parse(rows); err != nil {
 			return fmt.Errorf("parse rowSets[%d]: %w", index, err)
 		}
-		inserts = append(inserts, fmt.Sprintf("insert_%d AS (INSERT INTO ? ?)", index))
+		steps = append(steps, fmt.Sprintf("insert_%d AS (INSERT INTO ? ?)", index))
 		arguments = append(arguments, clause.Table{Name: statement.Table}, callbacks.ConvertToCreateValues(statement))
 	}
-	if len(inserts) == 0 {
-		return nil
-	}
-	return db.Exec("WITH "+strings.Join(inserts, ", ")+" SELECT", arguments...).Error
+	// PostgreSQL runs the CTEs that the main query does not read after that query.
+	return db.Exec("WITH "+strings.Join(steps, ", ")+" SELECT FROM first_step", arguments...).Error
 }
 
 // IsAnyUniqueViolation reports whether err violates some unique constraint. PostgreSQL runs the inserts
