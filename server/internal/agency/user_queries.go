@@ -35,11 +35,7 @@ func (s *Service) GetUser(ctx context.Context, actor model.Actor, userID uuid.UU
 
 // ListUsers returns one page of the users that match params, by name.
 func (s *Service) ListUsers(ctx context.Context, actor model.Actor, params api.ListUsersParams) (api.UserPage, error) {
-	limit, err := pagination.ParseLimit(params.Limit)
-	if err != nil {
-		return api.UserPage{}, err
-	}
-	lastKey, err := pagination.DecodeCursor[userSortKey](params.Cursor)
+	limit, lastKey, err := pagination.ParsePage[userSortKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.UserPage{}, err
 	}

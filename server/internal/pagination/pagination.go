@@ -15,6 +15,16 @@ const (
 	maxLimit     = 200
 )
 
+// ParsePage returns the results of ParseLimit and DecodeCursor.
+func ParsePage[Key any](limit *int, cursor *string) (int, *Key, error) {
+	pageSize, err := ParseLimit(limit)
+	if err != nil {
+		return 0, nil, err
+	}
+	key, err := DecodeCursor[Key](cursor)
+	return pageSize, key, err
+}
+
 // ParseLimit returns the page size for the optional limit parameter, or invalid_request.
 func ParseLimit(limit *int) (int, error) {
 	if limit == nil {
