@@ -78,7 +78,9 @@ func TestResetCredentialsLetsASoleAdminEnrollAgain(t *testing.T) {
 	admin.Get("/agency").RequireStatus(http.StatusOK)
 }
 
-func enrollAuthenticator(client *apptest.Client, invitationCode string) {
+func enrollAuthenticator(client *apptest.Client, invitationCode string) (totpSecret, totpCode string) {
 	challenge := apptest.Decode[api.Challenge](client.AcceptInvitation(invitationCode, api.MFAMethodTOTP, nil))
-	client.CompleteChallenge(challenge, apptest.ComputeTOTPCode(client.T, *challenge.TOTPSecret, time.Now()))
+	totpCode = apptest.ComputeTOTPCode(client.T, *challenge.TOTPSecret, time.Now())
+	client.CompleteChallenge(challenge, totpCode)
+	return *challenge.TOTPSecret, totpCode
 }

@@ -11,6 +11,7 @@ import (
 	"syscall"
 	"testing"
 
+	"github.com/emersion/go-smtp"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -44,8 +45,8 @@ type installation struct {
 	smtpServer *smtptest.Server
 }
 
-func newInstallation(t *testing.T) *installation {
-	smtpServer := smtptest.StartServer(t)
+func newInstallation(t *testing.T, smtpFailureReplies ...*smtp.SMTPError) *installation {
+	smtpServer := smtptest.StartServer(t, smtpFailureReplies...)
 	return &installation{t: t, smtpServer: smtpServer, variables: map[string]string{
 		"DATABASE_URL":       apptest.CreateEmptyDatabase(t),
 		"DATABASE_POOL_SIZE": "4",

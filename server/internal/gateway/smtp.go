@@ -9,7 +9,10 @@ import (
 	gomail "github.com/wneessen/go-mail"
 )
 
-const smtpTimeout = 15 * time.Second
+const (
+	smtpTimeout          = 15 * time.Second
+	unknownMailboxStatus = "5.1.1"
+)
 
 // SMTPSecurity selects how the connection to the SMTP server is encrypted.
 type SMTPSecurity string
@@ -82,20 +85,23 @@ func (m *SMTPMailer) SendMail(ctx context.Context, mail Mail) error {
 		return fmt.Errorf("create SMTP client: %w", err)
 	}
 	err = client.DialAndSendWithContext(ctx, message)
-	switch {
-	case err == nil || message.IsDelivered():
-		// An error after the server accepted the message must not cause a second copy.
+	// An error after the server accepted the message must not cause a second copy.
+	if err == nil || message.IsDelivered() {
 		return nil
-	case isUnknownMailbox(err):
-		return fmt.Errorf("%w: %w", ErrUndeliverable, err)
-	default:
-		return fmt.Errorf("send mail: %w", err)
 	}
+	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
+		return convertSendError(sendError)
+	}
+	return fmt.Errorf("send mail: %w", err)
 }
 
-// isUnknownMailbox matches enhanced status 5.1.1 only. Other permanent replies, such as a denied
-// relay, usually come from a server setting, and the mail should follow once that is corrected.
-func isUnknownMailbox(err error) bool {
-	sendError, ok := errors.AsType[*gomail.SendError](err)
-	return ok && sendError.EnhancedStatusCode() == "5.1.1"
+// convertSendError drops the text of the server's reply, in which a content filter can quote the mail's link and code.
+func convertSendError(sendError *gomail.SendError) error {
+	err := fmt.Errorf("send mail: %s: replyCode=%d enhancedStatus=%s", sendError.Reason, sendError.ErrorCode(), sendError.EnhancedStatusCode())
+	// Other permanent replies, such as a denied relay, usually come from a server setting,
+	// and the mail should follow once that is corrected.
+	if sendError.EnhancedStatusCode() == unknownMailboxStatus {
+		return fmt.Errorf("%w: %w", ErrUndeliverable, err)
+	}
+	return err
 }
