@@ -14,8 +14,13 @@ import (
 	"offramp/server/internal/validation"
 )
 
+var nameParts = []csvfile.Column{
+	{Name: "first name", Synonyms: []string{"given name", "forename", "employee first name", "legal first name", "first", "fname"}},
+	{Name: "last name", Synonyms: []string{"surname", "family name", "employee last name", "legal last name", "last", "lname"}},
+}
+
 var userColumns = []csvfile.Column{
-	{Name: "name", Synonyms: []string{"full name", "display name", "staff name", "employee name", "employee"}, IsRequired: true},
+	{Name: "name", Synonyms: []string{"full name", "display name", "staff name", "employee name", "employee"}, IsRequired: true, Parts: nameParts},
 	{Name: "email", Synonyms: []string{"email address", "work email", "mail"}, IsRequired: true},
 	{Name: "role", Synonyms: []string{"user role", "app role", "access level", "account type"}, IsRequired: true},
 	{Name: "team", Synonyms: []string{"team name", "unit", "station", "squad", "crew"}, IsRequired: true},

@@ -1,6 +1,7 @@
 package csvfile
 
 import (
+	"maps"
 	"strings"
 	"unicode"
 
@@ -19,6 +20,8 @@ type Column struct {
 	// Synonyms are in order of preference, for a file that has several of them. Name precedes them all.
 	Synonyms   []string
 	IsRequired bool
+	// Parts replace the column in a file that has all of them. Their cells are joined with spaces.
+	Parts []Column
 }
 
 type header struct {
@@ -28,6 +31,33 @@ type header struct {
 	indexesByColumn map[string]int
 	// titles holds the result of joinCells for each row above the header.
 	titles []string
+}
+
+// findCellIndexes returns the indexes of column's parts or else of column, and nil if the header has neither.
+func (h header) findCellIndexes(column Column) []int {
+	var partIndexes []int
+	for _, part := range column.Parts {
+		partIndexes = append(partIndexes, h.findCellIndexes(part)...)
+	}
+	if len(partIndexes) > 0 && len(partIndexes) == len(column.Parts) {
+		return partIndexes
+	}
+	if index, isPresent := h.indexesByColumn[column.Name]; isPresent {
+		return []int{index}
+	}
+	return nil
+}
+
+// isRepeatedBy reports whether a row that names the columns in indexesByColumn is a header, in any order.
+// A single column must keep its index, because one cell of a data row can be a synonym, such as "Agency".
+func (h header) isRepeatedBy(indexesByColumn map[string]int) bool {
+	for columnName, headerIndex := range h.indexesByColumn {
+		index, isPresent := indexesByColumn[columnName]
+		if !isPresent || (len(h.indexesByColumn) == 1 && index != headerIndex) {
+			return false
+		}
+	}
+	return true
 }
 
 type columnMatch struct {
@@ -44,6 +74,7 @@ func newHeaderMatcher(columns []Column) headerMatcher {
 		for rank, text := range append([]string{column.Name}, column.Synonyms...) {
 			matcher[normalizeHeaderText(text)] = columnMatch{columnName: column.Name, rank: rank}
 		}
+		maps.Copy(matcher, newHeaderMatcher(column.Parts))
 	}
 	return matcher
 }
@@ -93,8 +124,7 @@ func checkRequiredColumns(header header, columns []Column) error {
 	var validator validation.Validator
 	var missingNames []string
 	for _, column := range columns {
-		_, isPresent := header.indexesByColumn[column.Name]
-		if column.IsRequired && !validator.RequirePresent(column.Name, isPresent) {
+		if column.IsRequired && !validator.RequirePresent(column.Name, header.findCellIndexes(column) != nil) {
 			missingNames = append(missingNames, column.Name)
 		}
 	}

@@ -52,15 +52,14 @@ func ReadRows(file io.Reader, columns []Column) ([]Row, error) {
 		if line <= header.line || slices.Contains(header.titles, joinCells(cells)) {
 			continue
 		}
-		if indexes := matcher.matchColumns(cells); len(indexes) >= len(header.indexesByColumn) {
-			// A repeated header can order its columns differently.
+		if indexes := matcher.matchColumns(cells); header.isRepeatedBy(indexes) {
 			header.indexesByColumn, header.cellCount = indexes, len(cells)
 			continue
 		}
 		if len(rows) == MaxRowCount {
 			return nil, apperror.New(api.ErrorCodePayloadTooLarge, "file has more than %d rows; split it into smaller files", MaxRowCount)
 		}
-		rows = append(rows, newRow(line, cells, header))
+		rows = append(rows, newRow(line, cells, header, columns))
 	}
 	if len(rows) == 0 {
 		return nil, apperror.New(api.ErrorCodeCSVEmpty, "file has no rows below its header; add one row per record")

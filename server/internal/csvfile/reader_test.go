@@ -135,3 +135,13 @@ func TestRowWithTextBeyondTheHeaderIsInvalid(t *testing.T) {
 	assert.ErrorContains(t, rows[0].NewValidator().Err(), "more cells than the header")
 	assert.NoError(t, rows[1].NewValidator().Err())
 }
+
+func TestDataRowThatHoldsAColumnNameIsNotAHeader(t *testing.T) {
+	var actual []string
+
+	for _, row := range readRows(t, "name,intake by\nHarbor,phone\nBeacon,name\nAnchor,walk-in\n") {
+		actual = append(actual, row.GetCell("name"))
+	}
+
+	assert.Equal(t, []string{"Harbor", "Beacon", "Anchor"}, actual)
+}

@@ -16,16 +16,20 @@ type Row struct {
 	hasExtraCells bool
 }
 
-func newRow(line int, cells []string, header header) Row {
+func newRow(line int, cells []string, header header, columns []Column) Row {
 	row := Row{
 		Line:          line,
-		cellsByColumn: make(map[string]string, len(header.indexesByColumn)),
+		cellsByColumn: make(map[string]string, len(columns)),
 		hasExtraCells: len(cells) > header.cellCount && hasText(cells[header.cellCount:]),
 	}
-	for columnName, index := range header.indexesByColumn {
-		if index < len(cells) {
-			row.cellsByColumn[columnName] = strings.TrimSpace(cells[index])
+	for _, column := range columns {
+		var parts []string
+		for _, index := range header.findCellIndexes(column) {
+			if index < len(cells) {
+				parts = append(parts, strings.TrimSpace(cells[index]))
+			}
 		}
+		row.cellsByColumn[column.Name] = strings.TrimSpace(strings.Join(parts, " "))
 	}
 	return row
 }
