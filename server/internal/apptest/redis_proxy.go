@@ -15,6 +15,9 @@ import (
 
 // RedisProxy forwards loopback connections to the tests' Redis server, so that one test can have an outage.
 type RedisProxy struct {
+	// Commands holds every byte that was sent to Redis.
+	Commands LogBuffer
+
 	url          string
 	redisAddress string
 
@@ -84,5 +87,5 @@ func (p *RedisProxy) forwardConnection(connection net.Conn) {
 	}
 	defer upstream.Close()
 	go io.Copy(connection, upstream)
-	_, _ = io.Copy(upstream, connection)
+	_, _ = io.Copy(upstream, io.TeeReader(connection, &p.Commands))
 }

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"encoding/base64"
 	"fmt"
 	"io"
 	"net"
@@ -16,6 +17,10 @@ import (
 )
 
 const marker = "MARKER"
+
+// extremeCursor is a well-formed cursor whose sort keys no page would produce.
+var extremeCursor = base64.RawURLEncoding.EncodeToString(
+	[]byte(`{"name":"\u0000","At":"0000-01-01T00:00:00+23:59","SubmittedAt":"9999-12-31T23:59:59-23:59"}`))
 
 func newJSONBody(content string) apptest.RawBody {
 	return apptest.RawBody{ContentType: "application/json", Content: content}
@@ -37,9 +42,12 @@ func sendInvalidInputs(client *apptest.Client, operation operation) []*apptest.R
 		responses = append(responses, client.Send(operation.method, operation.path, newJSONBody(body)))
 	}
 	for _, parameterName := range operation.parameterNames {
-		for _, value := range []string{"", "%00%FF" + marker, "%zz" + marker, "-1", "99999999999999999999", "0000-01-01", "9999-12-31"} {
+		for _, value := range []string{"", "%00%FF" + marker, "%zz" + marker, "-1", "99999999999999999999", "0000-01-01", "9999-12-31", extremeCursor} {
 			responses = append(responses, client.Send(operation.method, operation.path+"?"+parameterName+"="+value, operation.body))
 		}
+	}
+	if operation.hasRecordID {
+		responses = append(responses, client.Send(operation.method, strings.Replace(operation.pathTemplate, "{id}", marker, 1), operation.body))
 	}
 	return responses
 }

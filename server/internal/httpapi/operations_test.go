@@ -39,9 +39,10 @@ var expectedAccess = []struct {
 
 // operation is an operation of openapi.yaml, with any {id} replaced by a record of one agency.
 type operation struct {
-	id, method, path string
-	roles            []api.Role
-	hasRecordID      bool
+	id, method         string
+	path, pathTemplate string
+	roles              []api.Role
+	hasRecordID        bool
 	// body is nil for an operation that takes none.
 	body           any
 	fieldNames     []string
@@ -66,7 +67,7 @@ func listOperations(t *testing.T, agency *apptest.Agency) []operation {
 	for path, item := range specification.Paths.Map() {
 		for method, definition := range item.Operations() {
 			current := operation{
-				id: definition.OperationID, method: method, path: pathReplacer.Replace(path),
+				id: definition.OperationID, method: method, path: pathReplacer.Replace(path), pathTemplate: path,
 				roles: getExpectedRoles(t, definition.OperationID), hasRecordID: strings.Contains(path, "{id}"),
 			}
 			for _, parameter := range definition.Parameters {

@@ -10,11 +10,12 @@ import (
 
 	"offramp/server/api"
 	"offramp/server/internal/apperror"
+	"offramp/server/internal/csvfile"
 )
 
 const (
 	maxJSONByteCount = 1 << 20
-	maxCSVByteCount  = 5 << 20
+	maxCSVByteCount  = csvfile.MaxFileBytes
 	// maxReadByteCount exceeds both limits, so a client that is slightly over one finishes its upload
 	// and reads the 413. Past this size the server answers at once and closes the connection.
 	maxReadByteCount = 6 << 20
