@@ -36,7 +36,12 @@ export const RECORD_TYPES = {
     completedVerb: "Invited",
     columns: [
       {
-        name: "Name, Email",
+        name: "Name",
+        description: "Also read from First name and Last name",
+        isRequired: true,
+      },
+      {
+        name: "Email",
         description: "The invitation goes to this email",
         isRequired: true,
       },
