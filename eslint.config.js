@@ -48,6 +48,7 @@ module.exports = defineConfig([
       "import/ignore": ["node_modules"],
     },
     rules: {
+      curly: ["error", "multi-line"],
       "max-lines": ["error", 300],
       "prefer-const": "error",
     },

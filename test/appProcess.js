@@ -52,6 +52,9 @@ export function createAppProcess(device, { clock, onWrite } = {}) {
       await Promise.race([runtime.session.restoreSession(), killed]);
     },
 
+    /** Stops the runtime and keeps the process, as when Android destroys the activity. */
+    stop: () => stopRuntime(),
+
     kill() {
       isAlive = false;
       stopRuntime?.();

@@ -51,6 +51,8 @@ export async function createPhone({
     },
     getSession: () => phone.runtime.session.getState(),
     killApp: () => appProcess.kill(),
+    unmountApp: () => appProcess.stop(),
+    remountApp: () => appProcess.start(),
     syncNow: () => phone.userData?.sync.syncNow(),
 
     /** Kills the app and creates a process that is not started, as the OS does for a background task. */

@@ -17,7 +17,7 @@ const FIRE_TEAM = {
 
 const getCurrentTimestamp = () => new Date().toISOString();
 
-export function buildProfile(overrides) {
+function buildProfile(overrides) {
   return {
     id: randomUUID(),
     agencyId: AGENCY_ID,

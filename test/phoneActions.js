@@ -3,7 +3,7 @@ import { buildErrorBody } from "./fakeApi/responses";
 
 export const HOUR_MS = 60 * 60_000;
 
-/** Moves the phone's wall clock without running any timer. Needs Jest's fake timers. */
+/** Moves the phone's wall clock without running any timer. */
 export function shiftWallClock(offsetMs) {
   jest.setSystemTime(Date.now() + offsetMs);
 }
@@ -17,7 +17,7 @@ export async function submitCase(phone, overrides) {
   return assessment.id;
 }
 
-/** Lets the 12 hours of the session pass. Needs Jest's fake timers. */
+/** Lets the 12 hours of the session pass. */
 export async function expireSession(phone) {
   shiftWallClock(12 * HOUR_MS);
   await phone.runtime.session.checkExpiry();

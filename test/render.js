@@ -31,8 +31,8 @@ const EmptyScene = () => null;
 // React Query notifies from a timer by default, which would fire outside of act().
 notifyManager.setScheduler((notify) => Promise.resolve().then(notify));
 
-// The default of 1 s is too short for a first render on a busy machine.
-configure({ asyncUtilTimeout: 15_000 });
+// In fake time. The default of 1 s is shorter than the autosave delay.
+configure({ asyncUtilTimeout: 5_000 });
 
 /** The stack navigator opens a card two animation frames after it mounts. */
 function waitUntilCardOpens() {

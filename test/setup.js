@@ -1,3 +1,5 @@
+import { TEST_START_TIME } from "./testStartTime";
+
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
@@ -28,3 +30,13 @@ jest.mock("expo-notifications", () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+
+// React Native warns when @react-navigation/stack reads this deprecated module, which it can do without.
+jest
+  .spyOn(require("react-native"), "InteractionManager", "get")
+  .mockReturnValue(undefined);
+
+// A timer fires only when a test advances the clock, so none fires outside act().
+beforeEach(() => {
+  jest.useFakeTimers({ now: TEST_START_TIME });
+});

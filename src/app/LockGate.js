@@ -9,6 +9,8 @@ import { useShouldOfferBiometrics } from "~/hooks/useShouldOfferBiometrics";
 import EnableBiometrics from "~/scenes/EnableBiometrics";
 import Unlock from "~/scenes/Unlock";
 
+import PrivacyCover from "./PrivacyCover";
+
 /**
  * Shows Unlock or the biometric offer instead of `children`. They mount when first shown, so that
  * nothing is fetched before the first unlock, and keep their state while hidden.
@@ -44,6 +46,7 @@ export default function LockGate({ children }) {
         <RecordActivityContext value={lock.recordActivity}>
           {wasShown && <SheetHost>{children}</SheetHost>}
         </RecordActivityContext>
+        <PrivacyCover />
       </View>
       {isHidden && (isLocked ? <Unlock /> : <EnableBiometrics />)}
     </View>

@@ -49,3 +49,16 @@ test("records typing as activity", async () => {
 
   expect(recordActivity).toHaveBeenCalledTimes(2);
 });
+
+test("covers its children from the background until the app is active", async () => {
+  const { device } = await renderScene(GatedInput);
+  const setAppState = (appState) =>
+    act(async () => device.controls.setState({ appState }));
+
+  await setAppState("background");
+  await setAppState("inactive");
+  expect(screen.getByTestId("privacy-cover")).toBeVisible();
+
+  await setAppState("active");
+  expect(screen.queryByTestId("privacy-cover")).toBeNull();
+});

@@ -11,7 +11,11 @@ import { createPreferenceStore } from "~/stores/preferenceStore";
 import { createSessionStore } from "~/stores/sessionStore";
 import { createStorageProblemStore } from "~/stores/storageProblemStore";
 
-import { runBackgroundSync, startLifecycle } from "./lifecycle";
+import {
+  refreshDeviceSettings,
+  runBackgroundSync,
+  startLifecycle,
+} from "./lifecycle";
 
 /**
  * Builds everything below the screens. Call it at module scope: the OS can run the background task
@@ -47,11 +51,7 @@ export function createRuntime(device, clock = systemClock) {
       loadDeviceId(),
       account.loadAccount(),
       preferences.loadTheme(),
-      // The app works without either of these.
-      Promise.allSettled([
-        lock.refreshBiometricType(),
-        notifications.refreshPermission(),
-      ]),
+      refreshDeviceSettings(runtime),
     ]);
   }
 

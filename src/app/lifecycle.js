@@ -1,3 +1,5 @@
+import { ignoreError } from "~/domain/ignoreError";
+
 import { startSyncTriggers } from "./syncTriggers";
 
 const CHECK_INTERVAL_MS = 15_000;
@@ -10,6 +12,14 @@ export async function runBackgroundSync({ session }) {
   sync?.resetBackoff();
   await sync?.syncNow();
   await session.applyRetentionToOtherUsers();
+}
+
+/** Reads what the user can change in the phone's settings. A failed read keeps the previous value. */
+export function refreshDeviceSettings({ lock, notifications }) {
+  return Promise.allSettled([
+    lock.refreshBiometricType(),
+    notifications.refreshPermission(),
+  ]);
 }
 
 /** Connects the runtime to the device's events and to timers. Returns the function that disconnects it. */
@@ -27,7 +37,7 @@ export function startLifecycle(runtime) {
       device.appState.getState() !== "background"
     ) {
       // The client reports the outcome of the probe to `connectivity`.
-      Promise.allSettled([publicApi.GET("/healthz")]);
+      publicApi.GET("/healthz").catch(ignoreError);
     }
   }
 
@@ -35,20 +45,18 @@ export function startLifecycle(runtime) {
     lock.recordAppState(appState);
     if (appState !== "active") return;
     runPeriodicChecks();
-    // The user may have changed either one in the phone's settings.
-    Promise.allSettled([
-      lock.refreshBiometricType(),
-      notifications.refreshPermission(),
-    ]);
+    refreshDeviceSettings(runtime);
   }
 
   // The task stays registered after expiry, to apply retention to the downloads that were kept.
   function updateBackgroundTask({ status, expiredUser }, previousState) {
     if (status === previousState.status) return;
-    if (status === "signedIn")
-      Promise.allSettled([device.backgroundTask.registerTask()]);
-    if (status === "signedOut" && !expiredUser)
-      Promise.allSettled([device.backgroundTask.unregisterTask()]);
+    if (status === "signedIn") {
+      device.backgroundTask.registerTask().catch(ignoreError);
+    }
+    if (status === "signedOut" && !expiredUser) {
+      device.backgroundTask.unregisterTask().catch(ignoreError);
+    }
   }
 
   const checkTimer = setInterval(runPeriodicChecks, CHECK_INTERVAL_MS);
@@ -60,6 +68,9 @@ export function startLifecycle(runtime) {
     session.subscribe(updateBackgroundTask),
     startSyncTriggers(runtime),
   ];
+
+  // Android can unmount the app and keep its process, so the return to the foreground may precede the subscription.
+  handleAppState(device.appState.getState());
 
   // A failure in one of these must not stop the launch, and the next launch repeats it.
   Promise.allSettled([

@@ -1,9 +1,7 @@
 import { createPhone } from "../../test/createPhone";
-import { buildCase } from "../../test/factories";
+import { buildCase, PASSWORD } from "../../test/factories";
 import { throwNetworkError } from "../../test/fakeApi/responses";
-import { submitCase } from "../../test/phoneActions";
-
-beforeEach(() => jest.useFakeTimers());
+import { shiftWallClock, submitCase } from "../../test/phoneActions";
 
 const countPolls = (phone) => phone.api.getRequests("GET /sync").length;
 
@@ -105,4 +103,31 @@ test("deletes an export that an earlier process left behind", async () => {
   expect(phone.device.controls.getState().exportFiles).toMatchObject([
     { isDeleted: true },
   ]);
+});
+
+describe("a remount in the same process after 5 minutes in the background", () => {
+  async function createRemountedPhone() {
+    const phone = await createPhone();
+    phone.device.controls.setState({ appState: "background" });
+    phone.unmountApp();
+    shiftWallClock(5 * 60_000);
+    phone.device.controls.setState({ appState: "active" });
+    await phone.remountApp();
+    return phone;
+  }
+
+  test("locks the app", async () => {
+    const { lock } = (await createRemountedPhone()).runtime;
+
+    expect(lock.getState().isLocked).toBe(true);
+  });
+
+  test("does not lock again after an unlock", async () => {
+    const { lock } = (await createRemountedPhone()).runtime;
+
+    await lock.unlockWithPassword(PASSWORD);
+    lock.recordActivity();
+
+    expect(lock.getState().isLocked).toBe(false);
+  });
 });

@@ -39,8 +39,9 @@ export function startSyncTriggers({
     const { token } = account.getState();
     const isInForeground = device.appState.getState() !== "background";
     const sync = isInForeground && token ? getSignedInData()?.sync : null;
-    if (foregroundSync?.sync === sync && foregroundSync?.token === token)
+    if (foregroundSync?.sync === sync && foregroundSync?.token === token) {
       return;
+    }
     foregroundSync?.stop();
     foregroundSync = sync
       ? { sync, token, stop: startForegroundSync({ device, sync, token }) }
@@ -70,8 +71,9 @@ export function startSyncTriggers({
 
   const syncOnChange = (store, key) =>
     store.subscribe((state, previousState) => {
-      if (state[key] !== previousState[key])
+      if (state[key] !== previousState[key]) {
         getSignedInData()?.sync.requestSync();
+      }
     });
 
   const cleanups = [

@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { FormProvider, useFormState } from "react-hook-form";
 
@@ -24,6 +25,9 @@ export default function FormSheet({
 }) {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  // The iOS back gesture works through an open sheet, and would remove its screen.
+  usePreventRemove(isDirty, () => setIsConfirmingDiscard(true));
 
   async function submitValues(values) {
     await onSubmit(values);

@@ -1,8 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
 
 import { fillFields, pressButton } from "../../test/formActions";
-import { renderComponent } from "../../test/renderComponent";
+import { renderScene } from "../../test/render";
 
 import TextField from "./fields/TextField";
 import FormSheet from "./FormSheet";
@@ -26,7 +26,7 @@ function NoteSheet() {
 }
 
 async function renderEditedSheet() {
-  const context = await renderComponent(<NoteSheet />);
+  const context = await renderScene(NoteSheet);
   await fillFields({ Note: "Intake booked." });
   return context;
 }
@@ -52,7 +52,7 @@ test("keeps the text and says why when the submission fails", async () => {
 });
 
 test("closes an unchanged form without asking", async () => {
-  const { user } = await renderComponent(<NoteSheet />);
+  const { user } = await renderScene(NoteSheet);
 
   await pressButton(user, "Close");
 
@@ -76,4 +76,13 @@ test("dismisses on Discard changes", async () => {
   await pressButton(user, "Discard changes");
 
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+test("asks before its screen is removed", async () => {
+  const { navigation } = await renderEditedSheet();
+
+  await act(async () => navigation.goBack());
+
+  expect(screen.getByText("Discard your changes?")).toBeVisible();
+  expect(navigation.getCurrentRoute().name).toBe("Scene");
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import Banner from "~/components/Banner";
-import { formatTimeOfDay } from "~/domain/formatTime";
+import { formatNonBreakingTime } from "~/domain/formatTime";
 import { useSession } from "~/hooks/useSession";
 
 /** Offers to sign in again during the last 30 minutes of the session. */
@@ -12,13 +12,12 @@ export default function SessionExpiryBanner() {
   if (!isExpiringSoon) {
     return null;
   }
-  const nonBreakingTime = formatTimeOfDay(expiresAt).replace(" ", "\u00a0");
 
   return (
     <Banner
       icon="timer-sand"
       tone="orange"
-      message={`Session ends at ${nonBreakingTime}.`}
+      message={`Session ends at ${formatNonBreakingTime(expiresAt)}.`}
       actionLabel="Sign in again"
       onPress={() => navigation.navigate("RenewSession")}
     />

@@ -20,7 +20,16 @@ export const files = {
     if (canceled) return null;
     const [{ name, uri }] = assets;
     const file = new File(uri);
-    return { name, size: file.size, readBytes: () => file.bytes() };
+    return {
+      name,
+      size: file.size,
+      // The picker made this copy in the cache, and it can hold staff details.
+      async readBytes() {
+        const bytes = await file.bytes();
+        file.delete();
+        return bytes;
+      },
+    };
   },
 
   /**

@@ -21,7 +21,7 @@ test("returns null when the user cancels the picker", async () => {
   expect(await files.pickCsvFile()).toBeNull();
 });
 
-test("returns the picked file under its original name", async () => {
+function selectFileInPicker() {
   const cachedCopy = new File(Paths.cache, "0b6f.csv");
   cachedCopy.create();
   cachedCopy.write("name\n");
@@ -29,6 +29,20 @@ test("returns the picked file under its original name", async () => {
     canceled: false,
     assets: [{ name: "services.csv", uri: cachedCopy.uri }],
   });
+
+  return cachedCopy;
+}
+
+test("deletes the picker's copy once it is read", async () => {
+  const cachedCopy = selectFileInPicker();
+
+  await (await files.pickCsvFile()).readBytes();
+
+  expect(cachedCopy.exists).toBe(false);
+});
+
+test("returns the picked file under its original name", async () => {
+  selectFileInPicker();
 
   const pickedFile = await files.pickCsvFile();
 

@@ -1,5 +1,7 @@
 import * as Linking from "expo-linking";
 
+import { ignoreError } from "~/domain/ignoreError";
+
 export const links = {
   /** Returns false when no installed app opens `url`. */
   openUrl: (url) =>
@@ -8,7 +10,7 @@ export const links = {
       () => true,
       () => false,
     ),
-  openSettings: () => Linking.openSettings(),
+  openSettings: () => Linking.openSettings().catch(ignoreError),
   getInitialUrl: () => Linking.getInitialURL(),
   subscribeToUrls(listener) {
     const subscription = Linking.addEventListener("url", ({ url }) =>

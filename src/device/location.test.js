@@ -3,7 +3,6 @@ import * as Location from "expo-location";
 import { location } from "./location";
 
 jest.mock("expo-location");
-jest.useFakeTimers();
 
 beforeEach(() => {
   Location.hasServicesEnabledAsync.mockResolvedValue(true);

@@ -3,8 +3,6 @@ import { Platform } from "react-native";
 
 import { createNotifications } from "./notifications";
 
-jest.useFakeTimers();
-
 const CONTENT = {
   title: "Offramp",
   body: "A case was updated.",

@@ -11,6 +11,11 @@ export function formatTimeOfDay(time) {
   return moment(time).format("LT");
 }
 
+/** Returns the time of day with a no-break space, for text that wraps. */
+export function formatNonBreakingTime(time) {
+  return formatTimeOfDay(time).replace(" ", "\u00a0");
+}
+
 /** Returns "Jan 8", or "Dec 3, 2026" outside the current year. */
 export function formatDate(time) {
   return moment(time).format(moment().isSame(time, "year") ? "MMM D" : "ll");

@@ -14,6 +14,9 @@ const shelter = buildService({
 });
 const services = [clinic, shelter];
 
+// The search yields through timers with no delay.
+beforeEach(() => jest.useRealTimers());
+
 test.each([
   ["a typing error", "mill sheltr", [shelter]],
   ["words in another order", "shelter mill", [shelter]],

@@ -10,8 +10,6 @@ import {
 } from "../../test/fakeApi/responses";
 import { createApiClient } from "./apiClient";
 
-beforeEach(() => jest.useFakeTimers());
-
 function createClient(respond) {
   const fetch = jest.fn(async () => respond());
   const onTokenRefused = jest.fn();

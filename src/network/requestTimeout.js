@@ -8,8 +8,9 @@ export async function runWithTimeout(
   { timeoutMs, cancelSignals },
   sendRequest,
 ) {
-  if (cancelSignals.some((signal) => signal.aborted))
+  if (cancelSignals.some((signal) => signal.aborted)) {
     throw new ApiError("cancelled");
+  }
 
   const controller = new AbortController();
   let timer;

@@ -16,8 +16,9 @@ export function assertSuccess({ response, error }, contentType) {
   if (
     status === 204 ||
     (ok && headers.get("Content-Type")?.startsWith(contentType))
-  )
+  ) {
     return;
+  }
 
   const hasErrorBody =
     typeof error?.code === "string" && Array.isArray(error.fieldErrors);

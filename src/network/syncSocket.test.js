@@ -2,8 +2,6 @@ import { createFakeDevice } from "../../test/createFakeDevice";
 import { createFakeApi } from "../../test/fakeApi";
 import { openSyncSocket } from "./syncSocket";
 
-beforeEach(() => jest.useFakeTimers());
-
 function openSocket() {
   const { http, sockets } = createFakeApi();
   const onSignal = jest.fn();

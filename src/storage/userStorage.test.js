@@ -18,8 +18,6 @@ import {
 
 const MARKER = "Zebediah Quillfeather";
 
-beforeEach(() => jest.useFakeTimers());
-
 const getRawStores = (phone) => phone.device.controls.getState();
 const getProblems = (phone) =>
   phone.runtime.storageProblems.getState().problems;

@@ -35,8 +35,9 @@ export function createAuthStore({ device, publicApi, account, session, lock }) {
         const isLastUser =
           account.getState().user?.email.toLowerCase() ===
           email.trim().toLowerCase();
-        if (error.code === "user_deactivated" && isLastUser)
+        if (error.code === "user_deactivated" && isLastUser) {
           await session.revokeSession(error.code);
+        }
         throw error;
       }
     },
@@ -77,9 +78,9 @@ export function createAuthStore({ device, publicApi, account, session, lock }) {
       });
       // The response does not name the user. A sync shows whether the open session was revoked;
       // without one, the verifier is deleted in case it holds the old password.
-      if (account.getState().token)
+      if (account.getState().token) {
         await session.getState().userData?.sync.syncNow();
-      else await account.updateAccount({ verifier: null });
+      } else await account.updateAccount({ verifier: null });
     },
 
     async changePassword({ currentPassword, newPassword }) {

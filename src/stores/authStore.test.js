@@ -14,8 +14,6 @@ import {
 
 const NEW_PASSWORD = "a different password";
 
-beforeEach(() => jest.useFakeTimers());
-
 test("accepts the right code after a wrong one", async () => {
   const phone = await createPhone({ role: null });
   const { auth, lock } = phone.runtime;

@@ -2,8 +2,6 @@ import { createPhone } from "../../test/createPhone";
 import { buildAssessment, buildDraft } from "../../test/factories";
 import { getStoredKeys, submitCase } from "../../test/phoneActions";
 
-beforeEach(() => jest.useFakeTimers());
-
 test("restores a draft after a relaunch", async () => {
   const draft = buildDraft();
   const phone = await createPhone({ drafts: [draft] });

@@ -29,7 +29,11 @@ export function createLockStore({
   preferences,
   session,
 }) {
-  const store = createStore(() => ({ isLocked: true, biometricType: null }));
+  const store = createStore(() => ({
+    isLocked: true,
+    isInBackground: false,
+    biometricType: null,
+  }));
   const enqueueAttempt = createTaskQueue();
   let getIdleMs = startStopwatch(clock);
   let getBackgroundMs = null;
@@ -40,8 +44,9 @@ export function createLockStore({
       "storageUnavailable",
       "restricted",
     ].includes(status);
-    if (requiresUnlock && status !== previousState.status)
+    if (requiresUnlock && status !== previousState.status) {
       store.setState({ isLocked: true });
+    }
   });
 
   function checkTimeouts() {
@@ -75,8 +80,9 @@ export function createLockStore({
       await completeUnlock();
       return true;
     }
-    if (attemptNumber >= MAX_PASSWORD_FAILURE_COUNT)
+    if (attemptNumber >= MAX_PASSWORD_FAILURE_COUNT) {
       await session.revokeSession("too_many_unlock_attempts");
+    }
     return false;
   }
 
@@ -99,14 +105,16 @@ export function createLockStore({
       }
       const result = await device.biometrics.authenticateUser(promptMessage);
       if (result === "success") await completeUnlock();
-      if (result === "failed")
+      if (result === "failed") {
         await account.updateAccount({
           biometricFailureCount: account.getState().biometricFailureCount + 1,
         });
-      if (result === "lockout")
+      }
+      if (result === "lockout") {
         await account.updateAccount({
           biometricFailureCount: MAX_BIOMETRIC_FAILURE_COUNT,
         });
+      }
       return result;
     },
 
@@ -132,6 +140,7 @@ export function createLockStore({
       checkTimeouts();
       if (appState === "background") getBackgroundMs ??= startStopwatch(clock);
       if (appState === "active") getBackgroundMs = null;
+      store.setState({ isInBackground: getBackgroundMs !== null });
     },
   };
 }

@@ -4,8 +4,6 @@ import { createPhone } from "../../test/createPhone";
 import { PASSWORD } from "../../test/factories";
 import { shiftWallClock } from "../../test/phoneActions";
 
-beforeEach(() => jest.useFakeTimers());
-
 const isLocked = (phone) => phone.runtime.lock.getState().isLocked;
 const setAppState = (phone, appState) =>
   phone.device.controls.setState({ appState });

@@ -1,5 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
+import { ignoreError } from "~/domain/ignoreError";
+
 /** Holds the OS permission, and the `data` of a tapped notification until its case can be opened. */
 export function createNotificationStore({ device }) {
   const store = createStore(() => ({ permission: null, pendingTap: null }));
@@ -13,11 +15,11 @@ export function createNotificationStore({ device }) {
       });
     },
 
-    async requestPermission() {
-      const permission = await device.notifications.requestPermission();
-      store.setState({ permission });
-      return permission;
-    },
+    /** A failed request keeps the previous value. */
+    requestPermission: () =>
+      device.notifications
+        .requestPermission()
+        .then((permission) => store.setState({ permission }), ignoreError),
 
     recordTap: (data) => store.setState({ pendingTap: data }),
 

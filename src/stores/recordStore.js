@@ -31,8 +31,9 @@ export function createRecordStore(collection) {
   const updateRecords = (getUpdatedRecords) =>
     enqueueTask(async () => {
       const updatedRecords = getUpdatedRecords();
-      if (updatedRecords.length > 0)
+      if (updatedRecords.length > 0) {
         await collection.writeRecords(updatedRecords);
+      }
       publishRecords(updatedRecords);
     });
 

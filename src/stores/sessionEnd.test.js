@@ -10,8 +10,6 @@ import {
   submitCase,
 } from "../../test/phoneActions";
 
-beforeEach(() => jest.useFakeTimers());
-
 /** Creates a phone with one downloaded case, one draft, one queued case and one unsent view. */
 async function createPhoneWithWork() {
   const caseRecord = buildCase();
@@ -60,8 +58,9 @@ const refuseToken = (code) => (phone) => {
 };
 
 async function enterFiveWrongPasswords({ runtime }) {
-  for (let attempt = 0; attempt < 5; attempt++)
+  for (let attempt = 0; attempt < 5; attempt++) {
     await runtime.lock.unlockWithPassword("wrong password");
+  }
 }
 
 describe.each([

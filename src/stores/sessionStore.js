@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { ignoreError } from "~/domain/ignoreError";
 import {
   EXPIRY_WARNING_MS,
   startExpiryCountdown,
@@ -55,10 +56,10 @@ export function createSessionStore(dependencies) {
 
   // Not awaited, so that signing out works offline. A token that is not revoked is still deleted from the phone.
   function revokeToken(token) {
-    if (token)
-      Promise.allSettled([
-        createApi({ getToken: () => token }).POST("/auth/logout"),
-      ]);
+    if (!token) return;
+    createApi({ getToken: () => token })
+      .POST("/auth/logout")
+      .catch(ignoreError);
   }
 
   async function enterSignedOut() {
@@ -87,9 +88,9 @@ export function createSessionStore(dependencies) {
 
   async function expireSession() {
     await account.updateAccount({ token: null, endReason: "session_expired" });
-    if (holdCount > 0 && hasStatus("signedIn"))
+    if (holdCount > 0 && hasStatus("signedIn")) {
       store.setState({ status: "finishing", isExpiringSoon: false });
-    else await enterSignedOut();
+    } else await enterSignedOut();
   }
 
   // Each launch repeats this, in case the deletion failed or was interrupted.
@@ -106,7 +107,7 @@ export function createSessionStore(dependencies) {
     await account.replaceAccount({ endReason, endedUserId: user?.id ?? null });
     await deleteEndedUserDownloads();
     await enterSignedOut();
-    await Promise.allSettled([device.notifications.dismissNotifications()]);
+    await device.notifications.dismissNotifications().catch(ignoreError);
   }
 
   function revokeSession(endReason) {
@@ -124,8 +125,9 @@ export function createSessionStore(dependencies) {
   const handleTokenRefusal = defineTransition(async (code, token) => {
     if (token !== account.getState().token) return;
     if (code === "session_expired") await expireSession();
-    else
+    else {
       await endSession(code === "user_deactivated" ? code : "session_revoked");
+    }
   });
 
   const updateProfile = defineTransition(async (user) => {
@@ -202,8 +204,12 @@ export function createSessionStore(dependencies) {
     revokeSession: defineTransition(revokeSession),
 
     startRestrictedMode: defineTransition(async () => {
-      if (hasStatus("signedOut") && canStartRestrictedMode(account.getState()))
+      if (
+        hasStatus("signedOut") &&
+        canStartRestrictedMode(account.getState())
+      ) {
         await enterWithUserData("restricted");
+      }
     }),
 
     endRestrictedMode: defineTransition(async () => {

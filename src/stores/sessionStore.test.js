@@ -17,8 +17,6 @@ import {
   submitCase,
 } from "../../test/phoneActions";
 
-beforeEach(() => jest.useFakeTimers());
-
 test("restores the session after a relaunch while offline", async () => {
   const phone = await createPhone({ isOnline: false });
 

@@ -5,8 +5,6 @@ import { FAILED, forceItemResult, submitCase } from "../../test/phoneActions";
 const TEN_MINUTES_MS = 600_000;
 const TIME_OF_TENTH_ATTEMPT_MS = 5_000 + 30_000 + 120_000 + 6 * TEN_MINUTES_MS;
 
-beforeEach(() => jest.useFakeTimers());
-
 async function createPhoneWithFailedItem() {
   const phone = await createPhone();
   const attemptTimes = [];

@@ -19,7 +19,7 @@ export function createBatchLimit() {
 }
 
 /** Returns the fields of an outbox item that the API takes. */
-export function toRequestItem({ id, entity, payload }) {
+export function buildRequestItem({ id, entity, payload }) {
   return { id, entity, payload };
 }
 
@@ -39,11 +39,12 @@ export function selectBatch(items, { maxSize, canSendItem }) {
   for (const item of items) {
     if (blockedCaseIds.has(item.caseId)) continue;
     if (!canSendItem(item)) {
-      if (!item.isRejected || item.entity === "case")
+      if (!item.isRejected || item.entity === "case") {
         blockedCaseIds.add(item.caseId);
+      }
       continue;
     }
-    byteCount += encoder.encode(JSON.stringify(toRequestItem(item))).length;
+    byteCount += encoder.encode(JSON.stringify(buildRequestItem(item))).length;
     if (batch.length > 0 && byteCount > MAX_BATCH_BYTE_COUNT) break;
     batch.push(item);
     if (batch.length === maxSize) break;

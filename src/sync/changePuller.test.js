@@ -4,8 +4,6 @@ import { createPhone } from "../../test/createPhone";
 import { buildCase, buildService } from "../../test/factories";
 import { withholdResponse } from "../../test/fakeApi/responses";
 
-beforeEach(() => jest.useFakeTimers());
-
 function overrideSyncPage({ api }, fields) {
   api.setRoute("GET /sync", (request) => ({
     ...api.defaultRoutes["GET /sync"](request),

@@ -3,8 +3,6 @@ import { buildCase, buildReferral } from "../../test/factories";
 import { throwNetworkError } from "../../test/fakeApi/responses";
 import { reconnectPhone } from "../../test/phoneActions";
 
-beforeEach(() => jest.useFakeTimers());
-
 const referral = buildReferral();
 
 async function openCaseAndDisconnect() {

@@ -35,8 +35,9 @@ async function fetchEntries(api, storedEntries) {
     const unreadCount = mergedEntries.filter(
       ({ readAt }) => readAt === null,
     ).length;
-    if (overlapIndex >= 0 && unreadCount <= page.unreadCount)
+    if (overlapIndex >= 0 && unreadCount <= page.unreadCount) {
       return mergedEntries;
+    }
     query = { limit: MAX_REQUEST_SIZE, cursor: page.nextCursor };
   }
   return entries;

@@ -9,8 +9,6 @@ import { reconnectPhone, submitCase } from "../../test/phoneActions";
 
 const CASE_ID = "7f3a91c2-0000-4000-8000-000000000000";
 
-beforeEach(() => jest.useFakeTimers());
-
 async function createPhoneWithCase(options) {
   const phone = await createPhone({
     role: null,

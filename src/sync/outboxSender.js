@@ -1,7 +1,7 @@
 import { ApiError } from "~/network/ApiError";
 import { ignoreStorageError } from "~/storage/StorageError";
 
-import { createBatchLimit, selectBatch, toRequestItem } from "./batches";
+import { buildRequestItem, createBatchLimit, selectBatch } from "./batches";
 import { isConflict, resolveConflict } from "./conflicts";
 
 const FLAG_ATTEMPT_COUNT = 10;
@@ -41,7 +41,7 @@ export function createOutboxSender(context, backoff) {
 
   async function recordFailures(failures) {
     const replacements = failures
-      // A retry that got no verdict leaves the earlier rejection and its reason in place.
+      // A retry that failed without a rejection keeps the earlier rejection and its error.
       .filter(
         ({ item, result }) => !item.isRejected || result.status === "rejected",
       )
@@ -55,7 +55,7 @@ export function createOutboxSender(context, backoff) {
 
   async function sendBatch(batch) {
     const response = await api.POST("/outbox", {
-      body: { items: batch.map(toRequestItem) },
+      body: { items: batch.map(buildRequestItem) },
     });
     const outcomes = batch.map((item, index) => ({
       item,

@@ -19,8 +19,6 @@ import {
   submitCase,
 } from "../../test/phoneActions";
 
-beforeEach(() => jest.useFakeTimers());
-
 test("sends a case that was queued offline after a relaunch and a reconnection", async () => {
   const phone = await createPhone({ isOnline: false });
   const caseId = await submitCase(phone);
@@ -91,8 +89,9 @@ test("splits a backlog into batches of 50", async () => {
 
 test("splits maximum-size cases by their size in bytes", async () => {
   const phone = await createPhone({ isOnline: false });
-  for (let index = 0; index < 40; index++)
+  for (let index = 0; index < 40; index++) {
     await submitCase(phone, { narrative: "🚑".repeat(4000) });
+  }
 
   await reconnectPhone(phone);
 

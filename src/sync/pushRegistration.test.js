@@ -1,8 +1,6 @@
 import { createPhone } from "../../test/createPhone";
 import { buildErrorResponse } from "../../test/fakeApi/responses";
 
-beforeEach(() => jest.useFakeTimers());
-
 async function getRegistrations(phone, method = "PUT") {
   await phone.syncNow();
   await jest.advanceTimersByTimeAsync(0);

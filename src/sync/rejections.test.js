@@ -18,8 +18,6 @@ import {
   submitCase,
 } from "../../test/phoneActions";
 
-beforeEach(() => jest.useFakeTimers());
-
 async function createPhoneWithRejectedCase() {
   const phone = await createPhone();
   forceItemResult(phone, REJECTED);

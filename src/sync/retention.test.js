@@ -11,8 +11,6 @@ import {
   submitCase,
 } from "../../test/phoneActions";
 
-beforeEach(() => jest.useFakeTimers());
-
 function buildEndedCase(ageMs) {
   return buildCase({
     status: "resolved",

@@ -34,8 +34,9 @@ export function createSyncEngine(context) {
     } finally {
       clearTimeout(retryTimer);
       const delayMs = backoff.getNextDelay();
-      if (delayMs !== null && isSignedIn())
+      if (delayMs !== null && isSignedIn()) {
         retryTimer = setTimeout(requestSync, delayMs);
+      }
     }
   }
 

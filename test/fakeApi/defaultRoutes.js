@@ -45,8 +45,9 @@ export function createDefaultRoutes(state) {
       const user = findUser(
         ({ email }) => email === body.email.trim().toLowerCase(),
       );
-      if (!user || body.password !== PASSWORD)
+      if (!user || body.password !== PASSWORD) {
         return buildErrorResponse("invalid_credentials", 401);
+      }
       return {
         challengeId: user.id,
         mfaMethod: "sms",
@@ -55,8 +56,9 @@ export function createDefaultRoutes(state) {
     },
     // A challenge's ID is the ID of its user.
     "POST /auth/verify"({ body }) {
-      if (body.code !== VERIFICATION_CODE)
+      if (body.code !== VERIFICATION_CODE) {
         return buildErrorResponse("invalid_code", 401);
+      }
       const token = randomUUID();
       state.sessions.set(token, { userId: body.challengeId, endReason: null });
       return {

@@ -71,8 +71,9 @@ function createCase(state, payload, user, author) {
 
 function applyItem(state, user, item) {
   const { entity, payload } = item;
-  if (state.appliedItems.some(({ id }) => id === item.id))
+  if (state.appliedItems.some(({ id }) => id === item.id)) {
     return { status: "duplicate" };
+  }
   const forcedResult = state.getForcedResult(item);
   if (forcedResult) return forcedResult;
 
@@ -82,16 +83,18 @@ function applyItem(state, user, item) {
     createCase(state, payload, user, author);
   } else {
     const caseRecord = state.cases.get(payload.caseId);
-    if (!caseRecord)
+    if (!caseRecord) {
       return { status: "rejected", error: buildErrorBody("not_found") };
+    }
     const changes = ITEM_HANDLERS[entity]({
       payload,
       caseRecord,
       author,
       state,
     });
-    if (!changes)
+    if (!changes) {
       return { status: "rejected", error: buildErrorBody("conflict") };
+    }
     if (entity !== "case_view") state.updateCase(caseRecord.id, changes);
   }
   state.appliedItems.push(item);
@@ -107,10 +110,15 @@ export function applyOutbox(state, { body, user }) {
     const result = blockedCaseIds.has(caseId)
       ? { status: "failed", error: buildErrorBody("dependency_failed") }
       : applyItem(state, user, item);
-    if (result.status === "failed" || (result.error && item.entity === "case"))
+    if (
+      result.status === "failed" ||
+      (result.error && item.entity === "case")
+    ) {
       blockedCaseIds.add(caseId);
-    if (!result.error && item.entity !== "case_view")
+    }
+    if (!result.error && item.entity !== "case_view") {
       changedCaseIds.add(caseId);
+    }
     return { id: item.id, ...result };
   });
   return {

@@ -33,10 +33,11 @@ export function createServerState({
         ...changes,
         version: caseRecord.version + 1,
       });
-      if (changes.status)
+      if (changes.status) {
         state.notifications.unshift(
           buildNotification({ caseId, status: changes.status }),
         );
+      }
     },
 
     setServices(newServices) {
@@ -49,8 +50,9 @@ export function createServerState({
 
     /** Makes every existing token answer 401 with the code `endReason`. */
     endSessions(endReason) {
-      for (const session of state.sessions.values())
+      for (const session of state.sessions.values()) {
         session.endReason = endReason;
+      }
     },
   };
   cases.forEach(state.saveCase);

@@ -1,6 +1,7 @@
 import { createContext, use, useCallback, useEffect, useState } from "react";
 
 import { parseAccountLink } from "~/domain/accountLinks";
+import { ignoreError } from "~/domain/ignoreError";
 import { useDevice } from "~/hooks/useDevice";
 
 const AccountLinkContext = createContext({ link: null, clearLink() {} });
@@ -19,7 +20,7 @@ export default function AccountLinkProvider({ children }) {
       }
     }
 
-    links.getInitialUrl().then(handleUrl);
+    links.getInitialUrl().then(handleUrl, ignoreError);
     return links.subscribeToUrls(handleUrl);
   }, [links]);
 

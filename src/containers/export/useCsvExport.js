@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 
+import { ignoreError } from "~/domain/ignoreError";
 import { useDevice } from "~/hooks/useDevice";
 import { useUserData } from "~/hooks/useUserData";
 import { downloadExport } from "~/network/downloadExport";
@@ -15,7 +16,8 @@ export function useCsvExport({ path, query, fileName }) {
   useEffect(() => {
     return () => {
       controllerRef.current?.abort();
-      files.deleteExportFiles();
+      // After a failure, the next launch deletes the file.
+      files.deleteExportFiles().catch(ignoreError);
     };
   }, [files]);
 

@@ -1,7 +1,5 @@
 import { createAutosave } from "./createAutosave";
 
-jest.useFakeTimers();
-
 function startAutosave(saveDraft) {
   const autosave = createAutosave({ saveDraft, savedAt: null });
   return { ...autosave, stopSaving: autosave.startSaving() };

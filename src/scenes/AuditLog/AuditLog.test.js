@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { PROFILES } from "../../../test/factories";
+import { getButton } from "../../../test/queries";
 import { renderScene } from "../../../test/render";
 
 import AuditLog from ".";
@@ -18,7 +19,6 @@ const ENTRY = {
   ipAddress: "127.0.0.1",
 };
 
-const getButton = (name) => screen.getByRole("button", { name });
 const getLastQuery = (api) => api.getRequests("GET /audit").at(-1).query;
 
 async function renderAuditLog() {

@@ -1,8 +1,7 @@
 import Button from "~/components/Button";
 import Footer from "~/components/Footer";
 import { isFinalStatus } from "~/domain/caseStatus";
-
-import { useIsNarrowLayout } from "./useIsNarrowLayout";
+import { useIsNarrowLayout } from "~/hooks/useIsNarrowLayout";
 
 export default function CaseFooter({ caseRecord, isCoordinator, onOpenSheet }) {
   const canChangeStatus = !isFinalStatus(caseRecord.status);

@@ -4,9 +4,8 @@ import Header from "~/components/Header";
 import StatusTag from "~/components/StatusTag";
 import { joinDetails } from "~/domain/formatText";
 import { formatDateTime } from "~/domain/formatTime";
+import { useIsNarrowLayout } from "~/hooks/useIsNarrowLayout";
 import { makeStyles } from "~/theme";
-
-import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 /** In the narrow layout, SummaryCard shows the status instead. */
 export default function CaseHeader({ title, caseRecord, onBack }) {

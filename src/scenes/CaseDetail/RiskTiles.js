@@ -3,9 +3,8 @@ import { View } from "react-native";
 import Text from "~/components/Text";
 import { RISK_TYPES } from "~/domain/caseLabels";
 import { formatRiskScore } from "~/domain/assessmentAnswers";
+import { useIsNarrowLayout } from "~/hooks/useIsNarrowLayout";
 import { makeStyles, useTheme } from "~/theme";
-
-import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 /** One tile per key of RISK_TYPES in `scores`: side by side, or stacked when they do not fit. */
 export default function RiskTiles({ scores }) {

@@ -7,9 +7,9 @@ import TagRow from "~/components/TagRow";
 import Text from "~/components/Text";
 import { AGE_RANGES, DISPOSITIONS, formatCaseTitle } from "~/domain/caseLabels";
 import { formatCount, joinDetails } from "~/domain/formatText";
+import { useIsNarrowLayout } from "~/hooks/useIsNarrowLayout";
 
 import RiskTiles from "./RiskTiles";
-import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 export default function SummaryCard({ caseRecord }) {
   const isNarrow = useIsNarrowLayout();

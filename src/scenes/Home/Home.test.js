@@ -6,11 +6,10 @@ import {
   buildDraft,
 } from "../../../test/factories";
 import { buildErrorResponse } from "../../../test/fakeApi/responses";
+import { getButton } from "../../../test/queries";
 import { renderScene } from "../../../test/render";
 
 import Home from ".";
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 function renderWithPoints(points) {
   const leaderboard = {

@@ -1,18 +1,16 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { MAX_HEADER_FONT_SCALE } from "~/components/Header";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
+import { useIsNarrowLayout } from "~/hooks/useIsNarrowLayout";
 import { makeStyles } from "~/theme";
-
-const MIN_WIDTH_FOR_ICON = 360;
 
 /** One figure in the header. A null `value` shows as a dash. */
 export default function StatTile({ icon, value, label, onPress }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const isWide = !useIsNarrowLayout();
 
   return (
     <TouchableRipple

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildErrorResponse } from "../../../test/fakeApi/responses";
+import { pressButton } from "../../../test/formActions";
 import { renderScene } from "../../../test/render";
 
 import Import from ".";
@@ -105,4 +106,18 @@ test("refuses a file over 5 MiB without uploading it", async () => {
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/over 5 MB/);
   expect(api.getRequests(ROUTE_NAME)).toEqual([]);
+});
+
+test("reports a failure of the file picker", async () => {
+  const { user, device } = await renderScene(Import, {
+    role: "admin",
+    params: { recordType: "services" },
+  });
+  jest
+    .spyOn(device.files, "pickCsvFile")
+    .mockRejectedValue(new Error("Failed to read the document"));
+
+  await pressButton(user, "Choose a CSV file");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/Try again/);
 });

@@ -19,10 +19,9 @@ export default function Import({ navigation, route }) {
   const recordType = RECORD_TYPES[route.params.recordType];
   const { title, noun, confirmVerb, completedVerb } = recordType;
   const showSnackbar = useSnackbar();
-  const { pickFile, preview, confirmation } = useImport(recordType.path);
+  const { pickFile, preview, confirmation, error } = useImport(recordType.path);
   const result = preview.data?.result;
   const changeCount = result ? countChanges(result) : 0;
-  const error = preview.error ?? confirmation.error;
 
   function closeScreen(importResult) {
     showSnackbar(

@@ -32,13 +32,19 @@ export function useImport(path) {
     onSuccess: () => Promise.all([sync.syncNow(), refreshStaff()]),
   });
 
-  async function pickFile() {
-    const file = await files.pickCsvFile();
-    if (file) {
+  const selection = useMutation({
+    mutationFn: () => files.pickCsvFile(),
+    onSuccess(file) {
+      if (!file) return;
       confirmation.reset();
       preview.mutate(file);
-    }
-  }
+    },
+  });
 
-  return { pickFile, preview, confirmation };
+  return {
+    pickFile: () => selection.mutate(),
+    preview,
+    confirmation,
+    error: confirmation.error ?? selection.error ?? preview.error,
+  };
 }

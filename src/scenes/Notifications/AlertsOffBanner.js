@@ -1,6 +1,4 @@
 import Banner from "~/components/Banner";
-import { useSnackbar } from "~/components/SnackbarHost";
-import { getErrorMessage } from "~/domain/errorMessages";
 import { useNotificationPermission } from "~/hooks/useNotificationPermission";
 import { usePreferences } from "~/hooks/usePreferences";
 import { useRuntime } from "~/hooks/useRuntime";
@@ -8,17 +6,12 @@ import { useRuntime } from "~/hooks/useRuntime";
 /** Shows while the OS permission or the app's own setting suppresses alerts, and resolves whichever does. */
 export default function AlertsOffBanner() {
   const { device, notifications, preferences } = useRuntime();
-  const showSnackbar = useSnackbar();
   const permission = useNotificationPermission();
   const isEnabled = usePreferences((state) => state.areNotificationsEnabled);
 
   async function enableAlerts() {
-    try {
-      await preferences.setNotificationsEnabled(true);
-      await notifications.requestPermission();
-    } catch (error) {
-      showSnackbar(getErrorMessage(error));
-    }
+    await preferences.setNotificationsEnabled(true);
+    await notifications.requestPermission();
   }
 
   if (permission === "denied") {

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import moment from "moment";
 
 import { buildErrorResponse } from "../../../test/fakeApi/responses";
+import { getButton } from "../../../test/queries";
 import { renderScene } from "../../../test/render";
 
 import Outcomes from ".";
@@ -36,7 +37,6 @@ const OUTCOMES = {
   services: [],
 };
 
-const getButton = (name) => screen.getByRole("button", { name });
 const getLastQuery = (api) => api.getRequests("GET /outcomes").at(-1).query;
 
 function renderOutcomes(handleRequest = () => OUTCOMES) {

@@ -5,6 +5,7 @@ import { buildCase, buildCaseSummary } from "../../../test/factories";
 import { buildErrorResponse } from "../../../test/fakeApi/responses";
 import { getButton, getCheckbox, getRadio } from "../../../test/queries";
 import { renderScene } from "../../../test/render";
+import { TEST_START_TIME } from "../../../test/testStartTime";
 
 import Queue from ".";
 
@@ -12,7 +13,7 @@ const summary = buildCaseSummary({
   id: "7f3a91c2-0000-4000-8000-000000000000",
   needs: ["housing", "food"],
   riskSuicide: 3,
-  submittedAt: moment().subtract(50, "hours").toISOString(),
+  submittedAt: moment(TEST_START_TIME).subtract(50, "hours").toISOString(),
 });
 const laterSummary = buildCaseSummary({ needs: ["medical"] });
 const team = { id: summary.teamId, name: summary.teamName };

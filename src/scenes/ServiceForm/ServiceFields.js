@@ -19,8 +19,9 @@ function useCategoryErrorSnackbar() {
   const showSnackbar = useSnackbar();
   const { errors, submitCount } = useFormState();
   const reportError = useEffectEvent(() => {
-    if (errors.categories && !errors.name)
+    if (errors.categories && !errors.name) {
       showSnackbar(errors.categories.message);
+    }
   });
   useEffect(() => reportError(), [submitCount]);
 }

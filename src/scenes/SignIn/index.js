@@ -1,8 +1,9 @@
 import { useEffect } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Button from "~/components/Button";
+import FormScrollView from "~/components/FormScrollView";
 import Icon from "~/components/Icon";
 import Screen from "~/components/Screen";
 import Text from "~/components/Text";
@@ -35,9 +36,8 @@ export default function SignIn({ navigation }) {
   return (
     <Screen onLayout={handleLayout}>
       <View style={[styles.statusBar, { height: insets.top }]} />
-      <ScrollView
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
           { paddingBottom: insets.bottom },
@@ -66,7 +66,7 @@ export default function SignIn({ navigation }) {
             Authorized use only. Access is logged.
           </Text>
         </View>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildAssessment, buildCase } from "../../../test/factories";
 import { buildErrorBody } from "../../../test/fakeApi/responses";
+import { getButton } from "../../../test/queries";
 import { renderApp, renderScene } from "../../../test/render";
 
 import SyncStatus from ".";
@@ -14,8 +15,6 @@ const REJECTION = {
     fieldErrors: [{ field: "narrative", code: "too_long", message: "" }],
   },
 };
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 /** Submits a case whose first attempt gets `result`. */
 async function submitWithResult({ api, userData, syncNow }, result) {

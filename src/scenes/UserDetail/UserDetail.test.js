@@ -2,11 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { PROFILES } from "../../../test/factories";
 import { buildErrorResponse } from "../../../test/fakeApi/responses";
+import { getButton } from "../../../test/queries";
 import { renderScene } from "../../../test/render";
 
 import UserDetail from ".";
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 async function renderUserDetail(status, routes) {
   const context = await renderScene(UserDetail, {

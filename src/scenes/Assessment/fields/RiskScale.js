@@ -3,20 +3,18 @@ import { TouchableRipple } from "react-native-paper";
 
 import Text from "~/components/Text";
 import { RISK_LEVEL_LABELS } from "~/domain/caseLabels";
+import { useIsNarrowLayout } from "~/hooks/useIsNarrowLayout";
 import { makeStyles, MIN_TOUCH_TARGET_SIZE, useTheme } from "~/theme";
-
-// In a narrower window, "Moderate" does not fit a quarter of the card.
-const MIN_WIDTH_FOR_EQUAL_TILES = 360;
 
 /** The four risk scores as radio buttons. The selected one takes its severity color. */
 export default function RiskScale({ label, value, onChange }) {
   const styles = useStyles();
   const { riskTone, tones } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const sizeStyle =
-    width / fontScale >= MIN_WIDTH_FOR_EQUAL_TILES
-      ? { flexBasis: 0 }
-      : { minWidth: MIN_TOUCH_TARGET_SIZE * fontScale };
+  const { fontScale } = useWindowDimensions();
+  // In the narrow layout, "Moderate" does not fit a quarter of the card.
+  const sizeStyle = useIsNarrowLayout()
+    ? { minWidth: MIN_TOUCH_TARGET_SIZE * fontScale }
+    : { flexBasis: 0 };
 
   return (
     <View role="radiogroup" aria-label={`${label} risk`} style={styles.scale}>

@@ -2,18 +2,15 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 
 import FieldLayout from "~/components/FieldLayout";
-import { formatDay, formatTimeOfDay } from "~/domain/formatTime";
+import { formatDay, formatNonBreakingTime } from "~/domain/formatTime";
 import { useDevice } from "~/hooks/useDevice";
 
 import ValueRow from "./ValueRow";
-
-const NO_BREAK_SPACE = "\u00a0";
 
 export default function TimeField() {
   const { DateTimePicker } = useDevice();
   const { field, fieldState } = useController({ name: "encounterAt" });
   const [pickerOpenedAt, setPickerOpenedAt] = useState(null);
-  const timeOfDay = formatTimeOfDay(field.value).replace(" ", NO_BREAK_SPACE);
 
   function handleConfirm(date) {
     setPickerOpenedAt(null);
@@ -29,7 +26,7 @@ export default function TimeField() {
       <ValueRow
         icon="clock-outline"
         label="Time"
-        value={`${formatDay(field.value)}, ${timeOfDay}`}
+        value={`${formatDay(field.value)}, ${formatNonBreakingTime(field.value)}`}
         action={{
           icon: "pencil-outline",
           label: "Change time",
