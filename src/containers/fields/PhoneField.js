@@ -1,6 +1,8 @@
 import { use, useState } from "react";
 import { useController } from "react-hook-form";
+import { Platform } from "react-native";
 import PhoneInput from "react-native-phone-number-input";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import FieldLayout from "~/components/FieldLayout";
 import Icon from "~/components/Icon";
@@ -12,6 +14,19 @@ import {
 } from "~/domain/phoneNumbers";
 import { makeStyles, MIN_TOUCH_TARGET_SIZE, useTheme } from "~/theme";
 
+/** The country picker fills the screen, and applies the safe area itself only on iOS. */
+function useCountryPickerProps() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  if (Platform.OS !== "android") return {};
+  return {
+    modalProps: {
+      backdropColor: colors.header,
+      style: { paddingTop: insets.top, paddingBottom: insets.bottom },
+    },
+  };
+}
+
 /** A phone input with a country picker. The form field `name` holds an E.164 number or "". */
 export default function PhoneField({
   name,
@@ -22,6 +37,7 @@ export default function PhoneField({
 }) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
+  const countryPickerProps = useCountryPickerProps();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -52,6 +68,7 @@ export default function PhoneField({
           defaultValue={text}
           layout="second"
           withDarkTheme={dark}
+          countryPickerProps={countryPickerProps}
           renderDropdownImage={
             <Icon name="menu-down" color="onSurfaceVariant" />
           }
