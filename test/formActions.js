@@ -1,4 +1,9 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from "@testing-library/react-native";
 
 /** Replaces the text of each input in `textsByLabel` in one event, as autofill does. */
 export async function fillFields(textsByLabel) {
@@ -14,6 +19,9 @@ export async function pressButton(user, name) {
   );
 }
 
+/** Does not wait for the submission, whose response a test can withhold. */
 export async function pressReturnKey(label) {
-  await fireEventAsync(screen.getByLabelText(label), "submitEditing");
+  await act(async () => {
+    fireEvent(screen.getByLabelText(label), "submitEditing");
+  });
 }

@@ -35,7 +35,7 @@ notifyManager.setScheduler((notify) => Promise.resolve().then(notify));
 configure({ asyncUtilTimeout: 5_000 });
 
 /** The stack navigator opens a card two animation frames after it mounts. */
-function waitUntilCardOpens() {
+export function waitUntilCardOpens() {
   const onSecondFrame = jest.fn();
   requestAnimationFrame(() => requestAnimationFrame(onSecondFrame));
   return waitFor(() => expect(onSecondFrame).toHaveBeenCalled(), {
@@ -43,7 +43,7 @@ function waitUntilCardOpens() {
   });
 }
 
-async function createRenderContext(phoneOptions) {
+export async function createRenderContext(phoneOptions) {
   const phone = await createPhone(phoneOptions);
   const { api, device, profile, runtime, userData } = phone;
   // The phone has already started the runtime, and stops it after the test.
@@ -101,22 +101,6 @@ export async function renderScene(Scene, { params, ...phoneOptions } = {}) {
   );
   await waitUntilCardOpens();
   return { ...context, navigation };
-}
-
-/** Renders the whole app, unlocked. Takes the options of `createPhone`. */
-export async function renderApp(phoneOptions) {
-  // Required here, so that the test of one scene does not load every scene.
-  const AppContent = require("~/app/AppContent").default;
-  const { wrapper, context } = await createRenderContext(phoneOptions);
-
-  await renderAsync(
-    <UiProviders>
-      <AppContent />
-    </UiProviders>,
-    { wrapper },
-  );
-  await waitUntilCardOpens();
-  return context;
 }
 
 /** Renders a hook inside the runtime. Takes `initialProps` and the options of `createPhone`. */

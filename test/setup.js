@@ -31,10 +31,13 @@ jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
 }));
 
-// React Native warns when @react-navigation/stack reads this deprecated module, which it can do without.
+// React Native warns when a dependency reads a deprecated export. @react-navigation/stack works
+// without InteractionManager, and the phone input's country picker only lays out with SafeAreaView.
+const ReactNative = require("react-native");
+jest.spyOn(ReactNative, "InteractionManager", "get").mockReturnValue(undefined);
 jest
-  .spyOn(require("react-native"), "InteractionManager", "get")
-  .mockReturnValue(undefined);
+  .spyOn(ReactNative, "SafeAreaView", "get")
+  .mockImplementation(() => ReactNative.View);
 
 // A timer fires only when a test advances the clock, so none fires outside act().
 beforeEach(() => {

@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { PASSWORD, PROFILES, VERIFICATION_CODE } from "../../test/factories";
 import { fillFields, pressButton } from "../../test/formActions";
-import { renderApp } from "../../test/render";
+import { renderApp } from "../../test/renderApp";
 
 test("opens the role's first tab after the password and the code", async () => {
   const { user } = await renderApp({ role: null });

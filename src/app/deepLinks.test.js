@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { pressButton } from "../../test/formActions";
-import { renderApp } from "../../test/render";
+import { renderApp } from "../../test/renderApp";
 
 const CODE = "7KQM-X2PD-9RTW";
 const RESET_URL = `offramp://reset-password?code=${CODE}`;

@@ -3,7 +3,7 @@ import { BackHandler } from "react-native";
 
 import { fillFields, pressButton } from "../../test/formActions";
 import { pressHardwareBack, selectTab } from "../../test/navigationActions";
-import { renderApp } from "../../test/render";
+import { renderApp } from "../../test/renderApp";
 
 const exitApp = jest.spyOn(BackHandler, "exitApp").mockImplementation();
 

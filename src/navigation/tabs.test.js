@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { buildService } from "../../test/factories";
 import { fillFields } from "../../test/formActions";
 import { selectTab } from "../../test/navigationActions";
-import { renderApp } from "../../test/render";
+import { renderApp } from "../../test/renderApp";
 
 const getTab = (name) => screen.getByRole("tab", { name });
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { PASSWORD } from "../../../test/factories";
-import { renderApp } from "../../../test/render";
+import { renderApp } from "../../../test/renderApp";
 
 test("saves the draft and returns to Sign in on Back", async () => {
   const { api, phone, runtime, user, syncNow, setOnline } = await renderApp();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { renderApp } from "../../../test/render";
+import { renderApp } from "../../../test/renderApp";
 
 jest.mock("~/components/TextInput", () => {
   const TextInput = jest.requireActual("~/components/TextInput").default;

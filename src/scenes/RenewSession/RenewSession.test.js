@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { PASSWORD, VERIFICATION_CODE } from "../../../test/factories";
 import { fillFields, pressButton } from "../../../test/formActions";
-import { renderApp } from "../../../test/render";
+import { renderApp } from "../../../test/renderApp";
 
 async function submitPasswordFromWarning(password) {
   const { user, runtime } = await renderApp();

@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildAssessment, buildCase } from "../../../test/factories";
 import { buildErrorBody } from "../../../test/fakeApi/responses";
 import { getButton } from "../../../test/queries";
-import { renderApp, renderScene } from "../../../test/render";
+import { renderScene } from "../../../test/render";
+import { renderApp } from "../../../test/renderApp";
 
 import SyncStatus from ".";
 
