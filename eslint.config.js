@@ -54,7 +54,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["*.config.js", "{e2e,plugins,scripts,test}/**"],
+    files: ["*.config.js", "{bench,e2e,plugins,scripts,test}/**"],
     languageOptions: { globals: globals.node },
   },
   {

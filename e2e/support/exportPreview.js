@@ -8,7 +8,13 @@ import {
   runExpo,
 } from "../../scripts/commands";
 
-export const PREVIEW_DIRECTORY = path.join(BUILD_DIRECTORY, "preview");
+/** Tests keep readable stack traces. The benchmark measures minified code, as in a release. */
+const IS_MINIFIED = process.env.MINIFY_PREVIEW === "1";
+
+export const PREVIEW_DIRECTORY = path.join(
+  BUILD_DIRECTORY,
+  IS_MINIFIED ? "preview-minified" : "preview",
+);
 
 /** Exports the browser preview, unless the last export had the same sources. */
 export function exportPreview() {
@@ -19,7 +25,7 @@ export function exportPreview() {
     "export",
     "--platform",
     "web",
-    "--no-minify",
+    ...(IS_MINIFIED ? [] : ["--no-minify"]),
     "--output-dir",
     PREVIEW_DIRECTORY,
     "dev",
