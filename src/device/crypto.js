@@ -19,6 +19,16 @@ export const crypto = {
   createCipher,
 };
 
+// Uint8Array.from would call an iterator and a callback per byte, which costs more than decryption.
+function decodeBase64(base64) {
+  const binaryText = atob(base64);
+  const bytes = new Uint8Array(binaryText.length);
+  for (let index = 0; index < bytes.length; index += 1) {
+    bytes[index] = binaryText.charCodeAt(index);
+  }
+  return bytes;
+}
+
 /** Creates an AES-256-GCM cipher, whose output is the base64 of IV, ciphertext and tag. */
 async function createCipher(base64Key) {
   const key = await AESEncryptionKey.import(base64Key, "base64");
@@ -35,8 +45,7 @@ async function createCipher(base64Key) {
 
     async decrypt(base64, additionalData) {
       // On Android, fromCombined does not accept base64.
-      const bytes = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
-      const sealedData = AESSealedData.fromCombined(bytes);
+      const sealedData = AESSealedData.fromCombined(decodeBase64(base64));
       const plaintext = await aesDecryptAsync(sealedData, key, {
         additionalData: encoder.encode(additionalData),
       });
