@@ -1,5 +1,5 @@
-import { View } from "react-native";
-import { ActivityIndicator, TouchableRipple } from "react-native-paper";
+import { ActivityIndicator, View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 
 import { makeStyles, MIN_TOUCH_TARGET_SIZE, useTheme } from "~/theme";
 
@@ -65,9 +65,7 @@ export default function Button({
       {...touchableProps}
     >
       <View style={styles.content}>
-        {isLoading && (
-          <ActivityIndicator aria-hidden size={18} color={foreground} />
-        )}
+        {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
         {icon && !isLoading && (
           <Icon name={icon} size={ICON_SIZES[size]} color={foreground} />
         )}

@@ -10,11 +10,14 @@ import ListSkeleton from "./ListSkeleton";
 import PullToRefresh from "./PullToRefresh";
 import SectionTitle from "./SectionTitle";
 
+// A batch of rows renders in one task, which a keystroke must wait for.
+const ROW_BATCH_SIZE = 3;
+
 /**
  * A virtualized card of rows with pull to refresh. Without `items` it shows a skeleton
  * (`isLoading`), then `error` with Retry, then `emptyState`. Consecutive items with the same
  * `getSectionTitle(item)` form a titled section, whose first item gives it `getSectionAction(item)`.
- * `header` and `footer` scroll with the rows.
+ * `header` and `footer` scroll with the rows. `initialRowCount` is the number of rows that fill the screen.
  */
 export default function DataList({
   items,
@@ -22,6 +25,7 @@ export default function DataList({
   getKey = (item) => item.id,
   getSectionTitle = () => null,
   getSectionAction = () => null,
+  initialRowCount,
   header,
   footer,
   emptyState,
@@ -75,6 +79,8 @@ export default function DataList({
       keyExtractor={getKey}
       renderItem={renderItem}
       windowSize={5}
+      initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={ROW_BATCH_SIZE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

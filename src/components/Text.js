@@ -1,6 +1,6 @@
 import { Text as NativeText } from "react-native";
 
-import { useTheme } from "~/theme";
+import { makeStyles, useTheme } from "~/theme";
 
 // Headings scale less than body text, as in both systems, so that a long word fits 320 dp.
 const MAX_FONT_SCALES = { display: 1.4, headline: 1.6, title: 1.8 };
@@ -12,13 +12,16 @@ export default function Text({
   style,
   ...textProps
 }) {
-  const { colors, typography } = useTheme();
+  const styles = useStyles();
+  const { colors } = useTheme();
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[typography[variant], { color: colors[color] ?? color }, style]}
+      style={[styles[variant], { color: colors[color] ?? color }, style]}
       {...textProps}
     />
   );
 }
+
+const useStyles = makeStyles(({ typography }) => typography);

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import IconTile from "~/components/IconTile";
 import ListRow from "~/components/ListRow";
@@ -6,21 +7,17 @@ import StatusTag from "~/components/StatusTag";
 import Tag from "~/components/Tag";
 import { DISPOSITIONS, formatCaseTitle, NEEDS } from "~/domain/caseLabels";
 import { joinDetails } from "~/domain/formatText";
-import { formatRecentTime } from "~/domain/formatTime";
 
-/** One of a responder's own cases, which opens Case detail. `formatTime` formats its encounter time. */
-export default function CaseRow({ caseRecord, formatTime = formatRecentTime }) {
+/** One of a responder's own cases, which opens Case detail. `timeLabel` is its formatted encounter time. */
+function CaseRow({ caseRecord, timeLabel }) {
   const navigation = useNavigation();
-  const { id, needs, disposition, encounterAt, status, isFlagged } = caseRecord;
+  const { id, needs, disposition, status, isFlagged } = caseRecord;
 
   return (
     <ListRow
       leading={<IconTile icon={NEEDS[needs[0]].icon} />}
       title={formatCaseTitle(caseRecord)}
-      subtitle={joinDetails(
-        DISPOSITIONS[disposition].label,
-        formatTime(encounterAt),
-      )}
+      subtitle={joinDetails(DISPOSITIONS[disposition].label, timeLabel)}
       minTextWidth={124}
       trailing={
         isFlagged ? (
@@ -33,3 +30,5 @@ export default function CaseRow({ caseRecord, formatTime = formatRecentTime }) {
     />
   );
 }
+
+export default memo(CaseRow);

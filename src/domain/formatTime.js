@@ -2,8 +2,8 @@ import moment from "moment";
 
 import { formatCount } from "./formatText";
 
-function isToday(time) {
-  return moment().isSame(time, "day");
+function isToday(time, now) {
+  return moment(now).isSame(time, "day");
 }
 
 /** Returns "11:20 PM". */
@@ -27,18 +27,18 @@ export function formatDateTime(time) {
 }
 
 /** Returns "Today", "Yesterday" or the date. */
-export function formatDay(time) {
-  if (isToday(time)) {
+export function formatDay(time, now = Date.now()) {
+  if (isToday(time, now)) {
     return "Today";
   }
-  return moment().subtract(1, "day").isSame(time, "day")
+  return moment(now).subtract(1, "day").isSame(time, "day")
     ? "Yesterday"
     : formatDate(time);
 }
 
 /** Returns the time of day for today, and the day otherwise. */
-export function formatRecentTime(time) {
-  return isToday(time) ? formatTimeOfDay(time) : formatDay(time);
+export function formatRecentTime(time, now = Date.now()) {
+  return isToday(time, now) ? formatTimeOfDay(time) : formatDay(time, now);
 }
 
 /** Returns the duration from `time` to `now`: "40 min", "3 hours" or "6 days". */

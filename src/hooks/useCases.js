@@ -1,10 +1,10 @@
 import { useMemo } from "react";
-import { useStore } from "zustand";
 
 import { sortCasesByEncounter } from "~/domain/caseOrder";
 import { groupItemsByCase } from "~/domain/outboxItems";
 import { applyPendingChanges } from "~/domain/pendingChanges";
 
+import { useHasSynced } from "./useHasSynced";
 import { useIsDownloadLoading } from "./useIsDownloadLoading";
 import { useOutboxItems } from "./useOutboxItems";
 import { useUser } from "./useUser";
@@ -14,13 +14,10 @@ import { useVisibleRecords } from "./useVisibleRecords";
 /** Returns the cases on the phone with their unsent changes applied, the latest encounter first. */
 export function useCases() {
   const user = useUser();
-  const { cases: caseStore, metadata } = useUserData();
+  const { cases: caseStore } = useUserData();
   const records = useVisibleRecords(caseStore);
   const items = useOutboxItems();
-  const hasSynced = useStore(
-    metadata,
-    () => metadata.getSyncState().lastSyncedAt !== null,
-  );
+  const hasSynced = useHasSynced();
   const isLoading = useIsDownloadLoading(caseStore, hasSynced);
 
   const cases = useMemo(() => {

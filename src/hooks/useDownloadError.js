@@ -1,10 +1,16 @@
+import { useStore } from "zustand";
+
 import { ApiError } from "~/network/ApiError";
 
-import { useSyncStatus } from "./useSyncStatus";
+import { useHasSynced } from "./useHasSynced";
+import { useIsOnline } from "./useIsOnline";
+import { useUserData } from "./useUserData";
 
 /** Returns the error to show instead of the empty state of a list that sync fills, or null. */
 export function useDownloadError() {
-  const { isOnline, error, lastSyncedAt } = useSyncStatus();
+  const error = useStore(useUserData().sync, (state) => state.error);
+  const hasSynced = useHasSynced();
+  const isOnline = useIsOnline();
   if (isOnline) return error;
-  return lastSyncedAt ? null : new ApiError("offline");
+  return hasSynced ? null : new ApiError("offline");
 }

@@ -1,9 +1,10 @@
-import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import { isCaseChange, sortItems } from "~/domain/outboxItems";
 
+import { useIsSignedIn } from "./useIsSignedIn";
 import { useUserData } from "./useUserData";
-import { useVisibleRecords } from "./useVisibleRecords";
 
 /**
  * Returns the unsent changes in queue order, without `case_view` items.
@@ -11,9 +12,13 @@ import { useVisibleRecords } from "./useVisibleRecords";
  * @returns {import("~/domain/outboxItems").OutboxItem[]}
  */
 export function useOutboxItems() {
-  const records = useVisibleRecords(useUserData().outbox);
-  return useMemo(
-    () => sortItems(records.values()).filter(isCaseChange),
-    [records],
+  const { outbox } = useUserData();
+  const isSignedIn = useIsSignedIn();
+  // The shallow comparison keeps a logged view from re-rendering every list.
+  return useStore(
+    outbox,
+    useShallow(({ records }) =>
+      isSignedIn ? sortItems(records.values()).filter(isCaseChange) : [],
+    ),
   );
 }

@@ -9,6 +9,7 @@ import { useUserData } from "~/hooks/useUserData";
 
 import ServiceFilters from "./ServiceFilters";
 
+const INITIAL_ROW_COUNT = 5;
 const NO_MATCH_TITLE = "No services match";
 
 /**
@@ -56,6 +57,7 @@ export default function ServiceList({
     <DataList
       items={filter.matches}
       renderRow={renderRow}
+      initialRowCount={INITIAL_ROW_COUNT}
       header={
         <>
           {notice}

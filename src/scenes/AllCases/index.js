@@ -13,6 +13,7 @@ import SyncBanner from "~/containers/SyncBanner";
 import { formatCount, formatNumber } from "~/domain/formatText";
 import { formatDay, formatTimeOfDay } from "~/domain/formatTime";
 import { useCases } from "~/hooks/useCases";
+import { useCurrentTime } from "~/hooks/useCurrentTime";
 import { useDownloadError } from "~/hooks/useDownloadError";
 import { useUserData } from "~/hooks/useUserData";
 
@@ -31,6 +32,7 @@ export default function AllCases({ navigation }) {
   const { sync } = useUserData();
   const { cases, isLoading } = useCases();
   const error = useDownloadError();
+  const now = useCurrentTime();
   const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
   const appliedCriteria = useDeferredValue(criteria);
   const matches = useMemo(
@@ -98,9 +100,12 @@ export default function AllCases({ navigation }) {
       <SyncBanner />
       <DataList
         items={matches}
-        getSectionTitle={({ encounterAt }) => formatDay(encounterAt)}
+        getSectionTitle={({ encounterAt }) => formatDay(encounterAt, now)}
         renderRow={(caseRecord) => (
-          <CaseRow caseRecord={caseRecord} formatTime={formatTimeOfDay} />
+          <CaseRow
+            caseRecord={caseRecord}
+            timeLabel={formatTimeOfDay(caseRecord.encounterAt)}
+          />
         )}
         header={hasCases && filters}
         emptyState={emptyState}

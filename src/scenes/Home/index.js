@@ -10,8 +10,10 @@ import NotificationBell from "~/containers/NotificationBell";
 import SessionExpiryBanner from "~/containers/SessionExpiryBanner";
 import SyncBanner from "~/containers/SyncBanner";
 import { joinDetails } from "~/domain/formatText";
+import { formatRecentTime } from "~/domain/formatTime";
 import { DISCIPLINES } from "~/domain/staffLabels";
 import { useCases } from "~/hooks/useCases";
+import { useCurrentTime } from "~/hooks/useCurrentTime";
 import { useDrafts } from "~/hooks/useDrafts";
 import { useDownloadError } from "~/hooks/useDownloadError";
 import { useNotificationPermission } from "~/hooks/useNotificationPermission";
@@ -29,11 +31,14 @@ const isDraft = (item) => "values" in item;
 // A reopened case is listed twice under one ID: as a draft and as a case.
 const getItemKey = (item) => (isDraft(item) ? `draft-${item.id}` : item.id);
 
-function renderRow(item) {
+function renderRow(item, now) {
   return isDraft(item) ? (
     <DraftRow draft={item} />
   ) : (
-    <CaseRow caseRecord={item} />
+    <CaseRow
+      caseRecord={item}
+      timeLabel={formatRecentTime(item.encounterAt, now)}
+    />
   );
 }
 
@@ -54,6 +59,7 @@ export default function Home({ navigation }) {
   const drafts = useDrafts();
   const { cases, isLoading } = useCases();
   const error = useDownloadError();
+  const now = useCurrentTime();
   useNotificationPermissionRequest();
 
   const items = [...drafts, ...cases.slice(0, RECENT_CASE_COUNT)];
@@ -94,7 +100,7 @@ export default function Home({ navigation }) {
         getKey={getItemKey}
         getSectionTitle={(item) => (isDraft(item) ? "Drafts" : "Recent cases")}
         getSectionAction={(item) => (isDraft(item) ? null : seeAllAction)}
-        renderRow={renderRow}
+        renderRow={(item) => renderRow(item, now)}
         header={!isFirstUse && newAssessmentButton}
         emptyState={
           <EmptyState

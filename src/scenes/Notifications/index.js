@@ -7,6 +7,7 @@ import Screen from "~/components/Screen";
 import SyncBanner from "~/containers/SyncBanner";
 import { formatNumber } from "~/domain/formatText";
 import { formatDay } from "~/domain/formatTime";
+import { useCurrentTime } from "~/hooks/useCurrentTime";
 import { useDownloadError } from "~/hooks/useDownloadError";
 import { useNotifications } from "~/hooks/useNotifications";
 import { useUserData } from "~/hooks/useUserData";
@@ -18,6 +19,7 @@ export default function Notifications({ navigation }) {
   const { inbox, sync } = useUserData();
   const { notifications, unreadCount, isLoading } = useNotifications();
   const downloadError = useDownloadError();
+  const now = useCurrentTime();
 
   return (
     <Screen>
@@ -34,7 +36,7 @@ export default function Notifications({ navigation }) {
       <AlertsOffBanner />
       <DataList
         items={notifications}
-        getSectionTitle={({ at }) => formatDay(at)}
+        getSectionTitle={({ at }) => formatDay(at, now)}
         renderRow={(notification) => (
           <NotificationRow
             notification={notification}

@@ -8,24 +8,32 @@ import { useUserData } from "~/hooks/useUserData";
 
 import ServiceChoice from "./ServiceChoice";
 
+// Separate from ServiceChoices, so that a sync pass does not re-render the list.
+function OfflineBanner() {
+  const { sync } = useUserData();
+  const { isOnline, lastSyncedAt } = useSyncStatus();
+
+  return (
+    !isOnline &&
+    lastSyncedAt !== null && (
+      <StaleDataBanner
+        isOffline
+        updatedAt={lastSyncedAt}
+        onRetry={sync.syncNow}
+      />
+    )
+  );
+}
+
 export default function ServiceChoices({
   caseRecord,
   services,
   isLoading,
   selection,
 }) {
-  const { sync } = useUserData();
-  const { isOnline, lastSyncedAt } = useSyncStatus();
-
   return (
     <>
-      {!isOnline && lastSyncedAt !== null && (
-        <StaleDataBanner
-          isOffline
-          updatedAt={lastSyncedAt}
-          onRetry={sync.syncNow}
-        />
-      )}
+      <OfflineBanner />
       <ServiceList
         services={services}
         isLoading={isLoading}
