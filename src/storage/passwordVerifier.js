@@ -3,7 +3,7 @@ import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
 
 // Hermes has no JIT compiler, so the cost is below a server's. The verifier never leaves the secure
 // store, and five wrong passwords delete it.
-const SCRYPT_PARAMETERS = { N: 2 ** 12, r: 8, p: 1, dkLen: 32 };
+const SCRYPT_PARAMETERS = { N: 2 ** 10, r: 8, p: 1, dkLen: 32 };
 const SALT_BYTE_COUNT = 16;
 
 async function deriveHash(password, { salt, parameters }) {
