@@ -1,9 +1,10 @@
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { makeStyles, MIN_TOUCH_TARGET_SIZE, useTheme } from "~/theme";
 
 import Icon from "./Icon";
+import Spinner from "./Spinner";
 import Text from "./Text";
 
 const TEXT_VARIANTS = { small: "label", medium: "bodyStrong", large: "title" };
@@ -65,7 +66,7 @@ export default function Button({
       {...touchableProps}
     >
       <View style={styles.content}>
-        {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
+        {isLoading && <Spinner aria-hidden color={foreground} />}
         {icon && !isLoading && (
           <Icon name={icon} size={ICON_SIZES[size]} color={foreground} />
         )}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { toggleValue } from "~/domain/options";
@@ -10,7 +11,7 @@ import ChoiceTile from "./ChoiceTile";
  * `isMultiple`, `value` is an array. With `isClearable`, pressing the selected option sets null.
  * With `isCompact`, each tile is sized by its label, so that more fit on a line.
  */
-export default function ChoiceGrid({
+function ChoiceGrid({
   label,
   options,
   value,
@@ -58,6 +59,8 @@ export default function ChoiceGrid({
     </View>
   );
 }
+
+export default memo(ChoiceGrid);
 
 const useStyles = makeStyles(({ spacing }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

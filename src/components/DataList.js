@@ -1,5 +1,4 @@
 import { FlatList, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { makeStyles, useTheme } from "~/theme";
@@ -9,6 +8,7 @@ import GroupedRow from "./GroupedRow";
 import ListSkeleton from "./ListSkeleton";
 import PullToRefresh from "./PullToRefresh";
 import SectionTitle from "./SectionTitle";
+import Spinner from "./Spinner";
 
 // A batch of rows renders in one task, which a keystroke must wait for.
 const ROW_BATCH_SIZE = 3;
@@ -92,7 +92,7 @@ export default function DataList({
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
         <View style={styles.footer}>
-          {isLoadingMore && <ActivityIndicator aria-label="Loading more" />}
+          {isLoadingMore && <Spinner aria-label="Loading more" />}
           {footer}
         </View>
       }

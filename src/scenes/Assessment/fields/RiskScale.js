@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
@@ -7,7 +8,7 @@ import { useIsNarrowLayout } from "~/hooks/useIsNarrowLayout";
 import { makeStyles, MIN_TOUCH_TARGET_SIZE, useTheme } from "~/theme";
 
 /** The four risk scores as radio buttons. The selected one takes its severity color. */
-export default function RiskScale({ label, value, onChange }) {
+function RiskScale({ label, value, onChange }) {
   const styles = useStyles();
   const { riskTone, tones } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -57,6 +58,8 @@ export default function RiskScale({ label, value, onChange }) {
     </View>
   );
 }
+
+export default memo(RiskScale);
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   scale: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

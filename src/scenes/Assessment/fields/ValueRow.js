@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 
 import IconButton from "~/components/IconButton";
 import IconTile from "~/components/IconTile";
+import Spinner from "~/components/Spinner";
 import Text from "~/components/Text";
 import { makeStyles, MIN_TOUCH_TARGET_SIZE } from "~/theme";
 
@@ -29,7 +29,7 @@ export default function ValueRow({
         {hint && <Text variant="caption">{hint}</Text>}
       </View>
       {isLoading ? (
-        <ActivityIndicator aria-hidden size={20} style={styles.spinner} />
+        <Spinner aria-hidden style={styles.spinner} />
       ) : (
         <IconButton {...action} />
       )}
