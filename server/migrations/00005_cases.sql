@@ -44,7 +44,7 @@ CREATE TABLE cases (
     fire_details           jsonb,
     narrative              text NOT NULL
 );
-CREATE INDEX cases_sync_index ON cases (created_by, sync_sequence);
+CREATE INDEX cases_sync_index ON cases (created_by, sync_sequence) INCLUDE (id, agency_id, ended_at);
 CREATE INDEX cases_queue_index ON cases (agency_id, status, max_risk_score, submitted_at, id);
 CREATE INDEX cases_team_queue_index ON cases (team_id, agency_id, status, max_risk_score, submitted_at, id);
 CREATE INDEX cases_encounter_index ON cases (agency_id, encounter_at)

@@ -9,7 +9,7 @@ CREATE TABLE point_awards (
     points                smallint NOT NULL,
     streak_reset_gap_days smallint NOT NULL,
     kind                  text NOT NULL,
-    PRIMARY KEY (user_id, source_id, kind)
+    PRIMARY KEY (user_id, source_id, kind) INCLUDE (awarded_at, streak_reset_gap_days)
 );
 CREATE INDEX point_awards_period_index ON point_awards (agency_id, awarded_at) INCLUDE (user_id, team_id, points);
 

@@ -8,7 +8,7 @@ CREATE TABLE notifications (
     case_id uuid NOT NULL,
     read_at timestamptz,
     status  text NOT NULL,
-    PRIMARY KEY (user_id, at, id)
+    PRIMARY KEY (user_id, at, id) INCLUDE (case_id, read_at, status)
 );
 
 -- A row exists until its gateway call succeeds. task_id names the asynq task that owns it.

@@ -38,11 +38,7 @@ func (s *Service) ListEntries(ctx context.Context, actor model.Actor, params api
 }
 
 func (s *Service) loadPage(ctx context.Context, actor model.Actor, params api.ListAuditEntriesParams) ([]model.AuditEntry, *string, error) {
-	limit, err := pagination.ParseLimit(params.Limit)
-	if err != nil {
-		return nil, nil, err
-	}
-	lastKey, err := pagination.DecodeCursor[entryKey](params.Cursor)
+	limit, lastKey, err := pagination.ParsePage[entryKey](params.Limit, params.Cursor)
 	if err != nil {
 		return nil, nil, err
 	}

@@ -11,6 +11,7 @@ import (
 	"offramp/server/api"
 	"offramp/server/internal/apperror"
 	"offramp/server/internal/model"
+	"offramp/server/internal/pagination"
 )
 
 const (
@@ -28,7 +29,7 @@ type queueFilter struct {
 
 // ListQueue returns one page of the agency's cases, oldest first.
 func (s *Service) ListQueue(ctx context.Context, actor model.Actor, params api.ListCasesParams) (api.CaseSummaryPage, error) {
-	limit, after, err := parsePage[sortKey](params.Limit, params.Cursor)
+	limit, after, err := pagination.ParsePage[sortKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.CaseSummaryPage{}, err
 	}

@@ -10,6 +10,7 @@ import (
 
 	"offramp/server/api"
 	"offramp/server/internal/model"
+	"offramp/server/internal/pagination"
 	"offramp/server/internal/validation"
 )
 
@@ -21,7 +22,7 @@ const (
 
 // SearchCases finds the agency's cases by case number, incident number or subject name, newest first.
 func (s *Service) SearchCases(ctx context.Context, actor model.Actor, search api.CaseSearch) (api.CaseSummaryPage, error) {
-	limit, before, err := parsePage[sortKey](search.Limit, search.Cursor)
+	limit, before, err := pagination.ParsePage[sortKey](search.Limit, search.Cursor)
 	if err != nil {
 		return api.CaseSummaryPage{}, err
 	}

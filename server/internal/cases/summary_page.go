@@ -12,9 +12,20 @@ import (
 	"offramp/server/internal/pagination"
 )
 
-const summaryColumns = `cases.id, team_id, discipline, status, cases.submitted_at,
-	risk_suicide, risk_violence, risk_medical, needs, disposition, version,
-	(SELECT name FROM teams WHERE teams.id = cases.team_id) AS team_name`
+const summaryColumns = `cases.id, team_id, teams.name AS team_name, cases.discipline, status, cases.submitted_at,
+	risk_suicide, risk_violence, risk_medical, needs, disposition, version`
+
+type summaryRow struct {
+	ID, TeamID                             uuid.UUID
+	TeamName                               string
+	Discipline                             api.Discipline
+	Status                                 api.CaseStatus
+	SubmittedAt                            time.Time
+	RiskSuicide, RiskViolence, RiskMedical int
+	Needs                                  model.TextArray[api.Need]
+	Disposition                            api.Disposition
+	Version                                int
+}
 
 // sortKey orders the queue and the search results.
 type sortKey struct {
@@ -31,24 +42,16 @@ type summaryQuery struct {
 	eventType api.AuditEventType
 }
 
-func parsePage[Key any](limit *int, cursor *string) (int, *Key, error) {
-	pageSize, err := pagination.ParseLimit(limit)
-	if err != nil {
-		return 0, nil, err
-	}
-	key, err := pagination.DecodeCursor[Key](cursor)
-	return pageSize, key, err
-}
-
 // readSummaryPage runs query and logs the cases that it returns.
 func (s *Service) readSummaryPage(db *gorm.DB, actor model.Actor, query summaryQuery) (api.CaseSummaryPage, error) {
-	var rows []wholeCase
-	err := db.Table("(?) AS page", query.sortKeys).Joins("JOIN cases ON cases.id = page.id").
+	rows := make([]summaryRow, 0, query.limit+1)
+	err := db.Table("(?) AS page", query.sortKeys).
+		Joins("JOIN cases ON cases.id = page.id").Joins("JOIN teams ON teams.id = cases.team_id").
 		Select(summaryColumns).Order(query.order).Find(&rows).Error
 	if err != nil {
 		return api.CaseSummaryPage{}, fmt.Errorf("read case summaries for eventType=%s: %w", query.eventType, err)
 	}
-	rows, nextCursor, err := pagination.TrimPage(rows, query.limit, func(row wholeCase) sortKey {
+	rows, nextCursor, err := pagination.TrimPage(rows, query.limit, func(row summaryRow) sortKey {
 		return sortKey{SubmittedAt: row.SubmittedAt, ID: row.ID}
 	})
 	if err != nil {

@@ -21,7 +21,7 @@ type changedCase struct {
 
 // GetSyncPage returns the cases of a responder that changed after params.Since. Other roles receive none.
 func (s *Service) GetSyncPage(ctx context.Context, actor model.Actor, params api.GetSyncPageParams) (api.SyncPage, error) {
-	limit, since, err := parsePage[int64](params.Limit, params.Since)
+	limit, since, err := pagination.ParsePage[int64](params.Limit, params.Since)
 	if err != nil {
 		return api.SyncPage{}, err
 	}

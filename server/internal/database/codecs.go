@@ -4,37 +4,21 @@ import (
 	"context"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 )
+
+// textFormatOIDs holds the types whose Go values arrive as text, through driver.Valuer. In binary format,
+// pgx builds an error and parses that text for every parameter.
+var textFormatOIDs = []uint32{pgtype.UUIDOID, pgtype.UUIDArrayOID, pgtype.TextArrayOID}
 
 func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 	types := connection.TypeMap()
 	// Scanned timestamps must not depend on the host's time zone.
 	types.RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC}})
-	types.RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
-	return nil
-}
-
-// uuidCodec sends the bytes of a uuid.UUID. By default pgx formats it through driver.Valuer,
-// fails to encode that text as binary, and parses it again.
-type uuidCodec struct {
-	pgtype.UUIDCodec
-}
-
-// PlanEncode implements pgtype.Codec.
-func (c uuidCodec) PlanEncode(types *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
-	if _, isUUID := value.(uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
-		return uuidEncodePlan{}
+	for _, oid := range textFormatOIDs {
+		builtInType, _ := types.TypeForOID(oid)
+		types.RegisterType(&pgtype.Type{Name: builtInType.Name, OID: oid, Codec: &pgtype.TextFormatOnlyCodec{Codec: builtInType.Codec}})
 	}
-	return c.UUIDCodec.PlanEncode(types, oid, format, value)
-}
-
-type uuidEncodePlan struct{}
-
-// Encode implements pgtype.EncodePlan.
-func (uuidEncodePlan) Encode(value any, buffer []byte) ([]byte, error) {
-	id := value.(uuid.UUID)
-	return append(buffer, id[:]...), nil
+	return nil
 }

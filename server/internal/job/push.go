@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"offramp/server/api"
 	"offramp/server/internal/gateway"
 	"offramp/server/internal/model"
 )
@@ -73,7 +74,7 @@ func (s *Service) loadDevices(ctx context.Context, userIDs model.UUIDArray) (map
 	err := s.config.DB.WithContext(ctx).Model(&model.PushRegistration{}).
 		Select("sessions.user_id, push_registrations.device_id, push_token AS token, platform").
 		Joins("JOIN sessions ON sessions.id = session_id AND sessions.revoked_at IS NULL").
-		Joins("JOIN users ON users.id = sessions.user_id AND users.active").
+		Joins("JOIN users ON users.id = sessions.user_id AND users.active AND users.role = ?", api.RoleResponder).
 		Where("sessions.user_id = ANY (?)", userIDs).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load push registrations: %w", err)

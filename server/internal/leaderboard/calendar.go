@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"offramp/server/api"
+	"offramp/server/internal/model"
 )
 
 const (
@@ -16,7 +17,7 @@ const (
 func getPeriodBounds(period api.LeaderboardPeriod, localTime time.Time) (start, end time.Time) {
 	year, month, day := localTime.Date()
 	getMidnight := func(month time.Month, day int) time.Time {
-		return time.Date(year, month, day, 0, 0, 0, 0, localTime.Location())
+		return model.GetDayStart(time.Date(year, month, day, 0, 0, 0, 0, time.UTC), localTime.Location())
 	}
 	if period == api.LeaderboardPeriodMonth {
 		return getMidnight(month, 1), getMidnight(month+1, 1)

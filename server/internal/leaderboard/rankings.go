@@ -19,11 +19,7 @@ type rankedUser struct {
 
 // addUserRankings ranks the agency's active responders, and sets one page of them and actor's own row.
 func addUserRankings(board *api.Leaderboard, db *gorm.DB, actor model.Actor, periodAwards *gorm.DB, params api.GetLeaderboardParams) error {
-	limit, err := pagination.ParseLimit(params.Limit)
-	if err != nil {
-		return err
-	}
-	previousPosition, err := pagination.DecodeCursor[uint32](params.Cursor)
+	limit, previousPosition, err := pagination.ParsePage[uint32](params.Limit, params.Cursor)
 	if err != nil {
 		return err
 	}

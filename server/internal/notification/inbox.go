@@ -23,11 +23,7 @@ type inboxKey struct {
 
 // ListNotifications returns a page of the actor's inbox, newest first, and the unread count of the whole inbox.
 func (s *Service) ListNotifications(ctx context.Context, actor model.Actor, params api.ListNotificationsParams) (api.NotificationPage, error) {
-	limit, err := pagination.ParseLimit(params.Limit)
-	if err != nil {
-		return api.NotificationPage{}, err
-	}
-	lastKey, err := pagination.DecodeCursor[inboxKey](params.Cursor)
+	limit, lastKey, err := pagination.ParsePage[inboxKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.NotificationPage{}, err
 	}
@@ -67,6 +63,8 @@ func (s *Service) MarkRead(ctx context.Context, actor model.Actor, selection api
 
 // buildInboxQuery leaves out the notifications of cases that are past the phone's retention period.
 func (s *Service) buildInboxQuery(ctx context.Context, actor model.Actor) *gorm.DB {
-	return s.DB.WithContext(ctx).Model(&model.Notification{}).Where("user_id = ?", actor.UserID).
-		Where("(SELECT ended_at < ? FROM cases WHERE cases.id = case_id) IS NOT TRUE", s.Now().Add(-model.CaseRetention))
+	db := s.DB.WithContext(ctx)
+	expiredCaseIDs := db.Table("cases").Select("id").
+		Where("created_by = ? AND ended_at < ?", actor.UserID, s.Now().Add(-model.CaseRetention))
+	return db.Model(&model.Notification{}).Where("user_id = ? AND case_id NOT IN (?)", actor.UserID, expiredCaseIDs)
 }

@@ -99,6 +99,19 @@ func TestEndedRegistrationReceivesNoPush(t *testing.T) {
 	}
 }
 
+func TestFormerResponderReceivesNoPush(t *testing.T) {
+	t.Parallel()
+	agency := apptest.NewAgency(t)
+	registerDevice(agency.Police, "token")
+	caseID := triggerFirstPush(agency.Police).CaseID
+	userID := agency.Police.User.ID.String()
+	agency.Admin.Patch("/users/"+userID, map[string]any{"role": api.RoleAdmin}).RequireStatus(http.StatusOK)
+
+	agency.Coordinator.ApplyPayloads(api.StatusEventPayload{CaseID: caseID, From: api.CaseStatusSubmitted, To: api.CaseStatusUnderReview})
+
+	assert.Contains(t, agency.Server.WaitForMessages(userID, 2)[0].Body, `"devices":[]`)
+}
+
 func TestInboxWorksWithoutAPushGateway(t *testing.T) {
 	t.Parallel()
 	responder := apptest.NewAgency(t, func(options *app.Options) { options.Gateways.Push = nil }).Police

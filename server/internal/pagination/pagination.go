@@ -15,18 +15,18 @@ const (
 	maxLimit     = 200
 )
 
-// ParsePage returns the results of ParseLimit and DecodeCursor.
+// ParsePage returns the page size and the key in cursor, which is nil on the first page, or invalid_request.
 func ParsePage[Key any](limit *int, cursor *string) (int, *Key, error) {
-	pageSize, err := ParseLimit(limit)
+	pageSize, err := parseLimit(limit)
 	if err != nil {
 		return 0, nil, err
 	}
-	key, err := DecodeCursor[Key](cursor)
+	key, err := decodeCursor[Key](cursor)
 	return pageSize, key, err
 }
 
-// ParseLimit returns the page size for the optional limit parameter, or invalid_request.
-func ParseLimit(limit *int) (int, error) {
+// parseLimit returns the page size for the optional limit parameter, or invalid_request.
+func parseLimit(limit *int) (int, error) {
 	if limit == nil {
 		return defaultLimit, nil
 	}
@@ -45,9 +45,9 @@ func EncodeCursor(key any) (string, error) {
 	return base64.RawURLEncoding.EncodeToString(data), nil
 }
 
-// DecodeCursor returns the key in cursor, nil for an absent or empty cursor, or invalid_request.
+// decodeCursor returns the key in cursor, nil for an absent or empty cursor, or invalid_request.
 // A cursor is not signed, so its key is client input.
-func DecodeCursor[Key any](cursor *string) (*Key, error) {
+func decodeCursor[Key any](cursor *string) (*Key, error) {
 	if cursor == nil || *cursor == "" {
 		return nil, nil
 	}
