@@ -126,7 +126,8 @@ test("recovers from a failed request and pages through a long queue", async ({
   await expect
     .poll(
       async () => {
-        await lastRow.scrollIntoViewIfNeeded();
+        // scrollIntoViewIfNeeded throws if virtualization unmounts the row while it waits.
+        await lastRow.evaluate((row) => row.scrollIntoView());
         return lastRow.textContent();
       },
       { intervals: [100] },
