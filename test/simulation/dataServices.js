@@ -12,8 +12,9 @@ const runProgram = promisify(execFile);
 
 // PostgreSQL refuses to run as root.
 function getPostgresOwner() {
-  if (process.getuid() !== 0)
+  if (process.getuid() !== 0) {
     return { uid: process.getuid(), gid: process.getgid() };
+  }
   const getId = (flag) => Number(runCommand("id", [flag, "nobody"]));
   return { uid: getId("-u"), gid: getId("-g") };
 }

@@ -178,8 +178,9 @@ export async function findViolations(simulation) {
       (sum, serverCase) => sum + computePoints(serverCase),
       0,
     );
-    if ((actualPoints.get(user.id) ?? 0) !== expectedPoints)
+    if ((actualPoints.get(user.id) ?? 0) !== expectedPoints) {
       found.pointErrors.push(user.id);
+    }
   });
 
   return {

@@ -64,16 +64,19 @@ async function takeTurn(context) {
   const { killed } = phone;
   const { status, user, userData } = phone.getSession();
   try {
-    if (status === "signedOut")
+    if (status === "signedOut") {
       await Promise.race([phone.signIn(random.pickItem(logins)), killed]);
-    if (status === "signedIn")
+    }
+    if (status === "signedIn") {
       await Promise.race([
         ROLE_ACTIONS[user.role]({ ...context, user, userData }),
         killed,
       ]);
+    }
   } catch (error) {
-    if (!(error instanceof ApiError || error instanceof StorageError))
+    if (!(error instanceof ApiError || error instanceof StorageError)) {
       throw error;
+    }
   }
 }
 
@@ -103,8 +106,9 @@ async function runFaultyRounds({
   const unexpectedErrors = [];
 
   for (let round = 1; needsMoreCases(); round++) {
-    if (round > caseCount * MAX_ROUNDS_PER_CASE)
+    if (round > caseCount * MAX_ROUNDS_PER_CASE) {
       throw new Error(`The phones stopped making progress: round=${round}`);
+    }
     if (round % ROUNDS_PER_CRASH === FIRST_CRASH_ROUND) {
       const serviceName = sampleService();
       network.crashDuringNextBatch(() =>
@@ -113,8 +117,9 @@ async function runFaultyRounds({
           .then(() => countEvent(`${serviceName}Crash`)),
       );
     }
-    if (random.getBoolean(RECOVERY_PROBABILITY))
+    if (random.getBoolean(RECOVERY_PROBABILITY)) {
       network.deliverDelayedRequests();
+    }
 
     const faultTarget =
       round % ROUNDS_PER_PHONE_FAULT === 0 && random.pickItem(participants);
@@ -125,8 +130,9 @@ async function runFaultyRounds({
         expectedWrites,
         needsMoreCases,
       };
-      if (random.getBoolean(RECOVERY_PROBABILITY))
+      if (random.getBoolean(RECOVERY_PROBABILITY)) {
         clearPhoneFaults(participant.phone);
+      }
       if (participant === faultTarget) {
         const faultName = samplePhoneFault();
         countEvent(faultName);
@@ -154,8 +160,9 @@ async function endFaults({ backend, network, participants }) {
   participants.forEach(({ phone }) => clearPhoneFaults(phone));
   await network.deliverDelayedRequests();
   // Lets every withheld request time out.
-  for (let round = 0; round < 4; round++)
+  for (let round = 0; round < 4; round++) {
     await advanceTime(network, ROUND_DURATION_MS);
+  }
 }
 
 /** Calls `visitUser(phone)` with each user of each phone signed in. */
@@ -193,8 +200,9 @@ export async function runSimulation(backend, { caseCount, seed }) {
 
   function onItemResult({ entity, payload }, { status, error }) {
     countEvent(`item:${error?.code ?? status}`);
-    if (entity === "status_event" && error?.code === "conflict")
+    if (entity === "status_event" && error?.code === "conflict") {
       expectedWrites.recordRefusal(`status ${payload.note}`);
+    }
   }
 
   const network = createFaultyNetwork({

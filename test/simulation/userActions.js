@@ -78,17 +78,20 @@ async function recordAssessment(context) {
 /** Corrects each rejected case, and submits each draft that a fault left behind. */
 export async function finishAssessments(context) {
   const { drafts, outbox } = context.userData;
-  for (const item of outbox.getItems().filter(({ isRejected }) => isRejected))
+  for (const item of outbox.getItems().filter(({ isRejected }) => isRejected)) {
     await drafts.reopenCase(item.caseId);
-  for (const draft of drafts.getRecords())
+  }
+  for (const draft of drafts.getRecords()) {
     await submitDraft(context, draft, { needs: ["housing"] });
+  }
 }
 
 async function actAsResponder(context) {
   const { userData, user, random, expectedWrites } = context;
   await finishAssessments(context);
-  for (let count = random.getInteger(4); count > 0; count--)
+  for (let count = random.getInteger(4); count > 0; count--) {
     await recordAssessment(context);
+  }
 
   const queuedCases = userData.outbox
     .getItems()
@@ -109,8 +112,9 @@ async function actAsResponder(context) {
 async function actAsCoordinator(context) {
   const { userData, user, random, expectedWrites } = context;
   const { api, cases, outbox, caseActions, conflicts } = userData;
-  for (const { id } of conflicts.getRecords())
+  for (const { id } of conflicts.getRecords()) {
     await conflicts.dismissConflict(id);
+  }
 
   const query = { status: [random.pickItem(OPEN_STATUSES)], limit: 1 };
   const { items } = await api
