@@ -2,12 +2,15 @@ import { renderAsync, userEvent } from "@testing-library/react-native";
 import { PaperProvider } from "react-native-paper";
 
 import SheetHost from "~/components/SheetHost";
+import SnackbarHost from "~/components/SnackbarHost";
 import { lightTheme } from "~/theme";
 
 function Providers({ children }) {
   return (
     <PaperProvider theme={lightTheme}>
-      <SheetHost>{children}</SheetHost>
+      <SnackbarHost>
+        <SheetHost>{children}</SheetHost>
+      </SnackbarHost>
     </PaperProvider>
   );
 }

@@ -3,6 +3,7 @@ import { BackHandler } from "react-native";
 
 import { pressHardwareBack } from "../../test/navigationActions";
 import { renderScene } from "../../test/render";
+import { renderApp } from "../../test/renderApp";
 import LockGate from "./LockGate";
 
 test("leaves the app on Back while locked, without navigating the hidden stack", async () => {
@@ -17,7 +18,7 @@ test("leaves the app on Back while locked, without navigating the hidden stack",
 });
 
 test("declines the biometric offer on Back", async () => {
-  const { runtime } = await renderScene(LockGate, {
+  const { runtime } = await renderApp({
     deviceState: { biometricType: "face" },
   });
 
