@@ -19,6 +19,7 @@ function getButtonColors({ colors, tones }, variant, disabled) {
     },
     danger: { background: colors.error, foreground: colors.onError },
     dangerTonal: tones.red,
+    header: { background: colors.headerInset, foreground: colors.onHeader },
     text: { foreground: colors.primary },
   }[variant];
   if (!disabled) {
@@ -32,7 +33,7 @@ function getButtonColors({ colors, tones }, variant, disabled) {
 /**
  * Built on TouchableRipple because Paper's Button truncates its label at large font scales.
  *
- * `variant` is primary, tonal, danger, dangerTonal or text. `size` is small, medium or large.
+ * `variant` is primary, tonal, danger, dangerTonal, header or text. `size` is small, medium or large.
  */
 export default function Button({
   label,

@@ -33,12 +33,13 @@ function getBannerProps(syncStatus, now) {
   }
 
   const problem = isOnline ? "Could not sync." : "Offline.";
+  if (!lastSyncedAt) {
+    return { icon, message: isOnline ? problem : `${problem} Not synced yet.` };
+  }
   return {
     icon,
     announcement: problem,
-    message: lastSyncedAt
-      ? `${problem} Updated ${formatTimeAgo(lastSyncedAt, now)}.`
-      : `${problem} Not synced yet.`,
+    message: `${problem} Updated ${formatTimeAgo(lastSyncedAt, now)}.`,
   };
 }
 

@@ -1,11 +1,9 @@
 import { useState } from "react";
 
-import { getBiometricSetupMessage } from "~/domain/biometricLabels";
-
 import { useBiometricLabels } from "./useBiometricLabels";
 import { useRuntime } from "./useRuntime";
 
-/** `enableBiometrics` opens the OS prompt. `errorMessage` explains why the last prompt failed. */
+/** `enableBiometrics` opens the OS prompt. `result` is that of the last prompt, or null. */
 export function useBiometricSetup() {
   const { lock } = useRuntime();
   const { name } = useBiometricLabels();
@@ -16,8 +14,5 @@ export function useBiometricSetup() {
     setResult(await lock.enableBiometrics(`Turn on ${name} for Offramp`));
   }
 
-  return {
-    enableBiometrics,
-    errorMessage: getBiometricSetupMessage(result, name),
-  };
+  return { enableBiometrics, result };
 }

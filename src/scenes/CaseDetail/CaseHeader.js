@@ -17,6 +17,7 @@ export default function CaseHeader({ title, caseRecord, onBack }) {
     <Header
       title={title}
       subtitle={joinDetails(formatDateTime(encounterAt), teamName)}
+      maxLineCount={1}
       actions={
         !isNarrow && (
           <View style={styles.status}>

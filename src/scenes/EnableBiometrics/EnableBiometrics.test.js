@@ -41,3 +41,14 @@ test.each([
 
   expect(await screen.findByText(expected)).toBeVisible();
 });
+
+test("opens the phone's settings when biometrics are unavailable", async () => {
+  const { user, device } = await renderScene(EnableBiometrics, {
+    deviceState: { biometricType: "face", biometricResults: ["unavailable"] },
+  });
+  await pressButton(user, "Turn on");
+
+  await pressButton(user, "Open phone settings");
+
+  expect(device.controls.getState().settingsOpenCount).toBe(1);
+});

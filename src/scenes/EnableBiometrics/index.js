@@ -6,6 +6,7 @@ import Notice from "~/components/Notice";
 import Screen from "~/components/Screen";
 import ScrollContent from "~/components/ScrollContent";
 import { useHardwareBack } from "~/components/useHardwareBack";
+import BiometricSetupError from "~/containers/account/BiometricSetupError";
 import { useBiometricLabels } from "~/hooks/useBiometricLabels";
 import { useBiometricSetup } from "~/hooks/useBiometricSetup";
 import { useRuntime } from "~/hooks/useRuntime";
@@ -15,7 +16,7 @@ export default function EnableBiometrics() {
   const { preferences } = useRuntime();
   const { displayName } = useUser();
   const { icon, name } = useBiometricLabels();
-  const { enableBiometrics, errorMessage } = useBiometricSetup();
+  const { enableBiometrics, result } = useBiometricSetup();
   useHardwareBack(preferences.disableBiometrics);
 
   return (
@@ -27,15 +28,16 @@ export default function EnableBiometrics() {
           title={`Unlock with ${name}`}
           message="Offramp locks when you step away. Get back in without typing your password."
         />
-        {errorMessage ? (
-          <Notice tone="red" message={errorMessage} />
-        ) : (
-          <Notice
-            icon="account-multiple-outline"
-            title="Is this phone shared?"
-            message="Anyone with a face or fingerprint saved on it could open your account."
-          />
-        )}
+        <BiometricSetupError
+          result={result}
+          fallback={
+            <Notice
+              icon="account-multiple-outline"
+              title="Is this phone shared?"
+              message="Anyone with a face or fingerprint saved on it could open your account."
+            />
+          }
+        />
       </ScrollContent>
       <Footer>
         <Button

@@ -19,6 +19,8 @@ export default function Notifications({ navigation }) {
   const { inbox, sync } = useUserData();
   const { notifications, unreadCount, isLoading } = useNotifications();
   const downloadError = useDownloadError();
+  const isInboxLoaded =
+    notifications.length > 0 || !(isLoading || downloadError);
   const now = useCurrentTime();
 
   return (
@@ -28,7 +30,7 @@ export default function Notifications({ navigation }) {
         subtitle={
           unreadCount > 0
             ? `${formatNumber(unreadCount)} unread`
-            : "Nothing unread"
+            : isInboxLoaded && "Nothing unread"
         }
         onBack={navigation.goBack}
       />

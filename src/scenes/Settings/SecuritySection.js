@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 
 import IconTile from "~/components/IconTile";
 import ListRow from "~/components/ListRow";
-import Notice from "~/components/Notice";
 import RowGroup from "~/components/RowGroup";
 import SwitchRow from "~/components/SwitchRow";
+import BiometricSetupError from "~/containers/account/BiometricSetupError";
 import { formatTimeOfDay } from "~/domain/formatTime";
 import { useBiometricLabels } from "~/hooks/useBiometricLabels";
 import { useBiometricSetup } from "~/hooks/useBiometricSetup";
@@ -19,14 +19,14 @@ export default function SecuritySection() {
   const navigation = useNavigation();
   const { preferences } = useRuntime();
   const { icon, name } = useBiometricLabels();
-  const { enableBiometrics, errorMessage } = useBiometricSetup();
+  const { enableBiometrics, result } = useBiometricSetup();
   const isAvailable = useUnlockOptions().biometricType !== null;
   const isEnabled = usePreferences((state) => state.isBiometricsEnabled);
   const expiresAt = useSession((state) => state.expiresAt);
 
   return (
     <Section title="Security">
-      {errorMessage && <Notice tone="red" message={errorMessage} />}
+      <BiometricSetupError result={result} />
       <RowGroup>
         <SwitchRow
           leading={

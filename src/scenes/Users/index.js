@@ -37,7 +37,7 @@ export default function Users({ navigation }) {
           <Button
             label="Teams"
             icon="account-multiple-outline"
-            variant="tonal"
+            variant="header"
             size="small"
             onPress={() => navigation.navigate("Teams")}
           />
