@@ -1,4 +1,4 @@
-import { use, useState } from "react";
+import { memo, use, useState } from "react";
 import { useController } from "react-hook-form";
 import { Platform } from "react-native";
 import PhoneInput from "react-native-phone-number-input";
@@ -27,21 +27,18 @@ function useCountryPickerProps() {
   };
 }
 
-/** A phone input with a country picker. The form field `name` holds an E.164 number or "". */
-export default function PhoneField({
-  name,
+// Memoized, because the country picker is slow to render and any validation re-renders the field.
+const PhoneControl = memo(function PhoneControl({
+  ref,
   label,
-  isOptional,
-  hint,
+  value,
+  hasError,
+  onChange,
   ...inputProps
 }) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const countryPickerProps = useCountryPickerProps();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ name });
   const [text, setText] = useState(
     (value ?? "").replace(`+${DEFAULT_CALLING_CODE}`, ""),
   );
@@ -56,47 +53,70 @@ export default function PhoneField({
   }
 
   return (
+    <InputOutline isFocused={isFocused} hasError={hasError}>
+      <PhoneInput
+        defaultCode="US"
+        defaultValue={text}
+        layout="second"
+        withDarkTheme={dark}
+        countryPickerProps={countryPickerProps}
+        renderDropdownImage={<Icon name="menu-down" color="onSurfaceVariant" />}
+        containerStyle={styles.container}
+        countryPickerButtonStyle={styles.countryButton}
+        codeTextStyle={styles.text}
+        textContainerStyle={styles.inputContainer}
+        textInputStyle={[styles.text, styles.input]}
+        textInputProps={{
+          ref,
+          "aria-label": label,
+          "aria-invalid": hasError,
+          placeholder: "",
+          autoComplete: "off",
+          keyboardType: "phone-pad",
+          keyboardAppearance: dark ? "dark" : "light",
+          selectionColor: colors.primary,
+          onFocus: () => setIsFocused(true),
+          onBlur: () => setIsFocused(false),
+          onChange: () => recordActivity(),
+          ...inputProps,
+        }}
+        onChangeText={(nextText) => updateNumber(nextText, callingCode)}
+        onChangeCountry={(country) =>
+          updateNumber(text, country.callingCode[0])
+        }
+      />
+    </InputOutline>
+  );
+});
+
+/** A phone input with a country picker. The form field `name` holds an E.164 number or "". */
+export default function PhoneField({
+  name,
+  label,
+  isOptional,
+  hint,
+  ...inputProps
+}) {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ name });
+
+  return (
     <FieldLayout
       label={label}
       isOptional={isOptional}
       hint={hint}
       errorMessage={error?.message}
     >
-      <InputOutline isFocused={isFocused} hasError={Boolean(error)}>
-        <PhoneInput
-          defaultCode="US"
-          defaultValue={text}
-          layout="second"
-          withDarkTheme={dark}
-          countryPickerProps={countryPickerProps}
-          renderDropdownImage={
-            <Icon name="menu-down" color="onSurfaceVariant" />
-          }
-          containerStyle={styles.container}
-          countryPickerButtonStyle={styles.countryButton}
-          codeTextStyle={styles.text}
-          textContainerStyle={styles.inputContainer}
-          textInputStyle={[styles.text, styles.input]}
-          textInputProps={{
-            ref,
-            "aria-label": label,
-            "aria-invalid": Boolean(error),
-            placeholder: "",
-            autoComplete: "off",
-            keyboardType: "phone-pad",
-            keyboardAppearance: dark ? "dark" : "light",
-            selectionColor: colors.primary,
-            onFocus: () => setIsFocused(true),
-            onBlur: () => setIsFocused(false),
-            onChange: () => recordActivity(),
-            ...inputProps,
-          }}
-          onChangeText={(nextText) => updateNumber(nextText, callingCode)}
-          onChangeCountry={(country) =>
-            updateNumber(text, country.callingCode[0])
-          }
-        />
-      </InputOutline>
+      <PhoneControl
+        ref={ref}
+        label={label}
+        value={value}
+        hasError={Boolean(error)}
+        onChange={onChange}
+        {...inputProps}
+      />
     </FieldLayout>
   );
 }

@@ -1,4 +1,5 @@
 import { yupResolver } from "@hookform/resolvers/yup";
+import { useDeferredValue } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 
 import Button from "~/components/Button";
@@ -33,6 +34,8 @@ export default function ReferralForm({
     defaultValues: { services: [], note: "" },
   });
   const selection = useServiceSelection(form, caseRecord);
+  // The first frame has only the header and footer, so that Submit does not wait for the rows.
+  const isListDeferred = useDeferredValue(false, true);
   const selectedCount = selection.services.length;
   const canRefer = caseRecord.consent && (isLoading || services.length > 0);
 
@@ -60,12 +63,16 @@ export default function ReferralForm({
           )}
           onBack={onBack}
         />
-        <ServiceChoices
-          caseRecord={caseRecord}
-          services={services}
-          isLoading={isLoading}
-          selection={selection}
-        />
+        {isListDeferred ? (
+          <Screen />
+        ) : (
+          <ServiceChoices
+            caseRecord={caseRecord}
+            services={services}
+            isLoading={isLoading}
+            selection={selection}
+          />
+        )}
         {canRefer ? (
           <Footer
             notice={
