@@ -1,5 +1,4 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useDeferredValue } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 
 import Button from "~/components/Button";
@@ -34,8 +33,6 @@ export default function ReferralForm({
     defaultValues: { services: [], note: "" },
   });
   const selection = useServiceSelection(form, caseRecord);
-  // The first frame has only the header and footer, so that Submit does not wait for the rows.
-  const isListDeferred = useDeferredValue(false, true);
   const selectedCount = selection.services.length;
   const canRefer = caseRecord.consent && (isLoading || services.length > 0);
 
@@ -63,16 +60,12 @@ export default function ReferralForm({
           )}
           onBack={onBack}
         />
-        {isListDeferred ? (
-          <Screen />
-        ) : (
-          <ServiceChoices
-            caseRecord={caseRecord}
-            services={services}
-            isLoading={isLoading}
-            selection={selection}
-          />
-        )}
+        <ServiceChoices
+          caseRecord={caseRecord}
+          services={services}
+          isLoading={isLoading}
+          selection={selection}
+        />
         {canRefer ? (
           <Footer
             notice={
