@@ -87,8 +87,9 @@ func (f searchFilter) queryTextMatches(db *gorm.DB) (*gorm.DB, error) {
 	if int(matchCount) == f.rowLimit {
 		return recentMatches, nil
 	}
-	// OFFSET 0 keeps the outer ORDER BY from influencing the plan of the subquery.
-	return f.queryNewest(db, db.Raw("? OFFSET 0", f.filterEntries(db, entries)), f.rowLimit), nil
+	// coalesce hides the primary key's order from the planner. Unlike OFFSET 0, it allows a parallel sort.
+	allMatches := f.filterEntries(db, entries).Select("coalesce(submitted_at) AS submitted_at, id")
+	return f.queryNewest(db, allMatches, f.rowLimit), nil
 }
 
 func (f searchFilter) filterEntries(db, entries *gorm.DB) *gorm.DB {

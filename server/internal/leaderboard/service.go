@@ -5,6 +5,7 @@ import (
 	"context"
 	"time"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"offramp/server/api"
@@ -32,13 +33,12 @@ func (s *Service) GetLeaderboard(ctx context.Context, actor model.Actor, params 
 	periodAwards := db.Model(&model.PointAward{}).
 		Where("agency_id = ? AND awarded_at >= ? AND awarded_at < ?", actor.AgencyID, start, end).
 		Session(&gorm.Session{})
-	if err := addUserRankings(&board, db, actor, periodAwards, params); err != nil {
-		return api.Leaderboard{}, err
-	}
-	if err := addTeamRankings(&board, db, actor, periodAwards); err != nil {
-		return api.Leaderboard{}, err
-	}
-	if err := addAchievements(&board, db, actor, now); err != nil {
+	// Each step sets different fields of board.
+	var group errgroup.Group
+	group.Go(func() error { return addUserRankings(&board, db, actor, periodAwards, params) })
+	group.Go(func() error { return addTeamRankings(&board, db, actor, periodAwards) })
+	group.Go(func() error { return addAchievements(&board, db, actor, now) })
+	if err := group.Wait(); err != nil {
 		return api.Leaderboard{}, err
 	}
 	return board, nil

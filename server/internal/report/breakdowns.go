@@ -23,20 +23,14 @@ const referralColumns = `service_id, count(*) AS referral_count,
 	count(*) FILTER (WHERE outcome = 'no_show') AS no_show_count,
 	count(*) FILTER (WHERE outcome = 'completed') AS completed_count`
 
-// loadDispositions returns a count for every disposition, including zeros.
-func (s scope) loadDispositions(reportPeriod period) ([]api.DispositionCount, error) {
-	var rows []api.DispositionCount
-	err := s.selectEncounters(reportPeriod).Select("disposition, count(*) AS case_count").Group("disposition").Find(&rows).Error
+// countDispositions returns a count for every disposition, including zeros.
+func countDispositions(encounters encounterGroups) []api.DispositionCount {
 	counts := make([]api.DispositionCount, len(allDispositions))
 	for index, disposition := range allDispositions {
-		counts[index].Disposition = disposition
-		for _, row := range rows {
-			if row.Disposition == disposition {
-				counts[index].CaseCount = row.CaseCount
-			}
-		}
+		totals := encounters.sumMatching(func(group encounterGroup) bool { return group.Disposition == disposition })
+		counts[index] = api.DispositionCount{Disposition: disposition, CaseCount: totals.CaseCount}
 	}
-	return counts, err
+	return counts
 }
 
 // loadNeeds returns a count for every need, including zeros. A case counts once for each of its needs.

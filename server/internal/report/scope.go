@@ -5,17 +5,6 @@ import (
 	"gorm.io/gorm"
 )
 
-// The aggregates are named for the fields of api.DiversionTotals and api.OutcomeTotals.
-// Without rows, the rate and the median are NULL.
-const (
-	diversionColumns = `count(*) AS case_count,
-		count(*) FILTER (WHERE disposition = 'diverted') AS diverted_count,
-		count(*) FILTER (WHERE disposition = 'diverted') / nullif(count(*), 0)::float8 AS diversion_rate`
-	resolutionColumns = `count(*) AS resolved_count,
-		percentile_cont(0.5) WITHIN GROUP (ORDER BY date_part('epoch', resolved_at - submitted_at)) / 86400
-			AS median_resolution_days`
-)
-
 // scope limits queries to one agency and, optionally, one of its teams.
 type scope struct {
 	db       *gorm.DB

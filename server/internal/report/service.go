@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
@@ -30,24 +31,44 @@ func (s *Service) GetOutcomes(ctx context.Context, actor model.Actor, params api
 	if err != nil {
 		return api.Outcomes{}, err
 	}
-	group, ctx := errgroup.WithContext(ctx)
-	group.SetLimit(maxParallelQueryCount)
-	scope := scope{db: s.DB.WithContext(ctx), agencyID: actor.AgencyID, teamID: params.TeamID}
-
-	outcomes := api.Outcomes{From: types.Date{Time: reportPeriod.from}, To: types.Date{Time: reportPeriod.to}}
-	startQuery(group, &outcomes.Teams, scope.loadTeams, reportPeriod)
-	startQuery(group, &outcomes.AgencyTotals, scope.loadTotals, reportPeriod)
-	startQuery(group, &outcomes.PreviousTotals, scope.loadTotals, reportPeriod.getPreviousPeriod())
-	startQuery(group, &outcomes.Services, scope.loadServices, reportPeriod)
-	startQuery(group, &outcomes.Months, scope.loadMonths, reportPeriod)
-	startQuery(group, &outcomes.Needs, scope.loadNeeds, reportPeriod)
-	startQuery(group, &outcomes.Dispositions, scope.loadDispositions, reportPeriod)
-	startQuery(group, &outcomes.ArrestableOffense, scope.loadArrestableOffenseTotals, reportPeriod)
-	if err := group.Wait(); err != nil {
+	outcomes, err := s.loadOutcomes(ctx, actor.AgencyID, params.TeamID, reportPeriod)
+	if err != nil {
 		return api.Outcomes{}, fmt.Errorf("load outcomes: %w", err)
 	}
 	if params.TeamID != nil && len(outcomes.Teams) == 0 {
 		return api.Outcomes{}, apperror.NewNotFound("team")
+	}
+	return outcomes, nil
+}
+
+func (s *Service) loadOutcomes(ctx context.Context, agencyID uuid.UUID, teamID *uuid.UUID, reportPeriod period) (api.Outcomes, error) {
+	group, ctx := errgroup.WithContext(ctx)
+	group.SetLimit(maxParallelQueryCount)
+	scope := scope{db: s.DB.WithContext(ctx), agencyID: agencyID, teamID: teamID}
+
+	outcomes := api.Outcomes{From: types.Date{Time: reportPeriod.from}, To: types.Date{Time: reportPeriod.to}}
+	var encounters, previousEncounters encounterGroups
+	var resolutionsByTeamID map[uuid.UUID]resolutionTotals
+	var previousResolutions resolutionTotals
+	// The slowest queries start first.
+	startQuery(group, &resolutionsByTeamID, scope.loadResolutionsByTeam, reportPeriod)
+	startQuery(group, &encounters, scope.loadEncounterGroups, reportPeriod)
+	startQuery(group, &outcomes.Needs, scope.loadNeeds, reportPeriod)
+	startQuery(group, &outcomes.Months, scope.loadMonths, reportPeriod)
+	startQuery(group, &previousResolutions, scope.loadResolutionTotal, reportPeriod.getPreviousPeriod())
+	startQuery(group, &previousEncounters, scope.loadEncounterTotal, reportPeriod.getPreviousPeriod())
+	startQuery(group, &outcomes.Services, scope.loadServices, reportPeriod)
+	group.Go(func() error { return scope.loadTeams(&outcomes.Teams) })
+	if err := group.Wait(); err != nil {
+		return api.Outcomes{}, err
+	}
+
+	outcomes.AgencyTotals = combineTotals(encounters, resolutionsByTeamID[uuid.Nil])
+	outcomes.PreviousTotals = combineTotals(previousEncounters, previousResolutions)
+	outcomes.ArrestableOffense = encounters.sumMatching(func(group encounterGroup) bool { return group.HasArrestableOffense })
+	outcomes.Dispositions = countDispositions(encounters)
+	for index, team := range outcomes.Teams {
+		setTeamTotals(&outcomes.Teams[index], encounters, resolutionsByTeamID[team.TeamID])
 	}
 	return outcomes, nil
 }

@@ -1,70 +1,58 @@
 package report
 
 import (
-	"time"
-
-	"github.com/lib/pq"
+	"github.com/google/uuid"
 
 	"offramp/server/api"
 )
 
-const monthLayout = "2006-01"
+// resolutionColumns gives a NULL median without rows.
+const resolutionColumns = `count(*) AS resolved_count,
+	percentile_cont(0.5) WITHIN GROUP (ORDER BY date_part('epoch', resolved_at - submitted_at)) / 86400
+		AS median_resolution_days`
 
-func (s scope) loadTotals(reportPeriod period) (api.OutcomeTotals, error) {
-	var totals api.OutcomeTotals
-	err := s.db.Table("(?) AS encounters, (?) AS resolutions",
-		s.selectEncounters(reportPeriod).Select(diversionColumns),
-		s.selectResolutions(reportPeriod).Select(resolutionColumns),
-	).Find(&totals).Error
-	return totals, err
+type resolutionTotals struct {
+	// TeamID is uuid.Nil for the total of all teams.
+	TeamID               uuid.UUID
+	ResolvedCount        int
+	MedianResolutionDays *float64
 }
 
-// loadTeams returns every team in scope by name, including those without cases.
-func (s scope) loadTeams(reportPeriod period) ([]api.TeamOutcomes, error) {
-	query := s.db.Table("teams").
-		Select(`teams.id AS team_id, name, discipline, coalesce(case_count, 0) AS case_count,
-			coalesce(diverted_count, 0) AS diverted_count, diversion_rate,
-			coalesce(resolved_count, 0) AS resolved_count, median_resolution_days`).
-		Joins("LEFT JOIN (?) AS encounters ON encounters.team_id = teams.id",
-			s.selectEncounters(reportPeriod).Select("team_id, "+diversionColumns).Group("team_id")).
-		Joins("LEFT JOIN (?) AS resolutions ON resolutions.team_id = teams.id",
-			s.selectResolutions(reportPeriod).Select("team_id, "+resolutionColumns).Group("team_id")).
-		Where("agency_id = ?", s.agencyID).Order("lower(name)")
-	if s.teamID != nil {
-		query = query.Where("teams.id = ?", *s.teamID)
-	}
-	teams := []api.TeamOutcomes{}
-	err := query.Find(&teams).Error
-	return teams, err
+func (s scope) loadResolutionTotal(reportPeriod period) (total resolutionTotals, err error) {
+	err = s.selectResolutions(reportPeriod).Select(resolutionColumns).Find(&total).Error
+	return total, err
 }
 
-func (s scope) loadArrestableOffenseTotals(reportPeriod period) (api.DiversionTotals, error) {
-	var totals api.DiversionTotals
-	err := s.selectEncounters(reportPeriod).Select(diversionColumns).Where("has_arrestable_offense").Find(&totals).Error
-	return totals, err
-}
-
-func (s scope) loadMonths(reportPeriod period) ([]api.MonthOutcomes, error) {
-	monthPeriods := reportPeriod.listMonths()
-	months := make([]api.MonthOutcomes, len(monthPeriods))
-	monthStarts := make([]time.Time, len(monthPeriods))
-	for index, monthPeriod := range monthPeriods {
-		months[index].Month = monthPeriod.from.Format(monthLayout)
-		monthStarts[index], _ = monthPeriod.getBounds()
-	}
-	allMonths := period{from: monthPeriods[0].from, to: monthPeriods[len(monthPeriods)-1].to, location: reportPeriod.location}
-
-	var rows []struct {
-		MonthIndex int
-		api.DiversionTotals
-	}
-	// A binary search over the month starts is cheaper than converting each row to the agency's time zone.
-	err := s.selectEncounters(allMonths).
-		Select("width_bucket(encounter_at, ?::timestamptz[]) - 1 AS month_index, "+diversionColumns, pq.Array(monthStarts)).
-		Group("month_index").Find(&rows).Error
+// loadResolutionsByTeam returns the total of all teams under uuid.Nil.
+func (s scope) loadResolutionsByTeam(reportPeriod period) (map[uuid.UUID]resolutionTotals, error) {
+	var rows []resolutionTotals
+	err := s.selectResolutions(reportPeriod).Select("team_id, " + resolutionColumns).Group("ROLLUP (team_id)").Find(&rows).Error
+	resolutionsByTeamID := make(map[uuid.UUID]resolutionTotals, len(rows))
 	for _, row := range rows {
-		month := &months[row.MonthIndex]
-		month.CaseCount, month.DivertedCount, month.DiversionRate = row.CaseCount, row.DivertedCount, row.DiversionRate
+		resolutionsByTeamID[row.TeamID] = row
 	}
-	return months, err
+	return resolutionsByTeamID, err
+}
+
+// loadTeams returns every team in scope by name, without its figures.
+func (s scope) loadTeams(teams *[]api.TeamOutcomes) error {
+	query := s.db.Table("teams").Select("id AS team_id, name, discipline").Where("agency_id = ?", s.agencyID).Order("lower(name)")
+	if s.teamID != nil {
+		query = query.Where("id = ?", *s.teamID)
+	}
+	return query.Find(teams).Error
+}
+
+func combineTotals(encounters encounterGroups, resolutions resolutionTotals) api.OutcomeTotals {
+	diversion := encounters.sumMatching(func(encounterGroup) bool { return true })
+	return api.OutcomeTotals{
+		CaseCount: diversion.CaseCount, DivertedCount: diversion.DivertedCount, DiversionRate: diversion.DiversionRate,
+		ResolvedCount: resolutions.ResolvedCount, MedianResolutionDays: resolutions.MedianResolutionDays,
+	}
+}
+
+func setTeamTotals(team *api.TeamOutcomes, encounters encounterGroups, resolutions resolutionTotals) {
+	diversion := encounters.sumMatching(func(group encounterGroup) bool { return group.TeamID == team.TeamID })
+	team.CaseCount, team.DivertedCount, team.DiversionRate = diversion.CaseCount, diversion.DivertedCount, diversion.DiversionRate
+	team.ResolvedCount, team.MedianResolutionDays = resolutions.ResolvedCount, resolutions.MedianResolutionDays
 }
