@@ -17,6 +17,8 @@ import (
 const (
 	connectTimeout        = 5 * time.Second
 	connectionMaxIdleTime = 5 * time.Minute
+	// maxCachedStatementCount bounds memory per connection: each outbox batch size prepares its own large statement.
+	maxCachedStatementCount = 128
 )
 
 // Open connects to databaseURL with a pool of at most poolSize connections.
@@ -58,5 +60,6 @@ func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	if connectionConfig.ConnectTimeout == 0 {
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
+	connectionConfig.StatementCacheCapacity = min(connectionConfig.StatementCacheCapacity, maxCachedStatementCount)
 	return connectionConfig, nil
 }

@@ -45,6 +45,7 @@ func NewServer(handler *Handler, options Options) *Server {
 		CaseSensitive:                true,
 		DisableStartupMessage:        true,
 		DisablePreParseMultipartForm: true,
+		ReduceMemoryUsage:            true,
 		BodyLimit:                    maxReadByteCount,
 		ReadTimeout:                  readTimeout,
 		WriteTimeout:                 writeTimeout,
