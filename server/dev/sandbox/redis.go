@@ -16,12 +16,12 @@ const (
 func DeleteRedisKeys(ctx context.Context, client *redis.Client, namespace string) error {
 	pipeline := client.Pipeline()
 	keys := client.Scan(ctx, 0, "asynq:{"+namespace+":*", scanBatchSize).Iterator()
-	for keys.Next(ctx) {
-		pipeline.Del(ctx, keys.Val())
+	for key := range keys.Vals(ctx) {
+		pipeline.Del(ctx, key)
 	}
 	queueNames := client.SScan(ctx, queueSetKey, 0, namespace+":*", scanBatchSize).Iterator()
-	for queueNames.Next(ctx) {
-		pipeline.SRem(ctx, queueSetKey, queueNames.Val())
+	for queueName := range queueNames.Vals(ctx) {
+		pipeline.SRem(ctx, queueSetKey, queueName)
 	}
 	_, err := pipeline.Exec(ctx)
 	return errors.Join(keys.Err(), queueNames.Err(), err)
