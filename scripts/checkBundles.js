@@ -8,6 +8,9 @@ const { BUILD_DIRECTORY, runExpo } = require("./commands");
 const PLATFORMS = ["ios", "android"];
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, "bundles");
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|test)\//;
+// The Hermes compiler has no build for Linux on Arm.
+const HAS_HERMES_COMPILER =
+  process.platform !== "linux" || process.arch === "x64";
 
 function readJson(filePath) {
   return JSON.parse(readFileSync(filePath, "utf8"));
@@ -18,6 +21,7 @@ runExpo(
     "export",
     ...PLATFORMS.map((platform) => `--platform=${platform}`),
     "--source-maps",
+    ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
     `--output-dir=${OUTPUT_DIRECTORY}`,
   ],
   { OFFRAMP_API_URL: "https://offramp.example.org" },
@@ -41,6 +45,6 @@ for (const platform of PLATFORMS) {
 
   const mebibytes = (statSync(bundlePath).size / 2 ** 20).toFixed(2);
   console.log(
-    `${platform}: ${mebibytes} MiB of Hermes bytecode, ${sources.length} modules, none from dev/`,
+    `${platform}: ${mebibytes} MiB of ${HAS_HERMES_COMPILER ? "Hermes bytecode" : "JavaScript"}, ${sources.length} modules, none from dev/`,
   );
 }
