@@ -59,7 +59,7 @@ func TestMailReachesAnSMTPServerAfterATemporaryFailure(t *testing.T) {
 	waitForDeliveryCount(server, 0)
 	require.Len(t, smtpServer.ListMessages(), 1)
 	assert.Contains(t, string(smtpServer.ListMessages()[0].Data), secretText)
-	assert.Contains(t, server.Logs.String(), "try again later")
+	assert.Contains(t, server.Logs.String(), "replyCode=451")
 }
 
 func TestRetryOfABatchSendsOnlyWhatFailed(t *testing.T) {
