@@ -32,6 +32,7 @@ export function createOutboxSender(context, backoff) {
   const { api, outbox, cases, drafts, connectivity, isSignedIn } = context;
   const batchLimit = createBatchLimit();
   const rejectedIdsToRetry = new Set();
+  let batchInFlight = [];
 
   function canSendItem(item) {
     if (!item.isRejected) return backoff.isItemDue(item);
@@ -97,6 +98,7 @@ export function createOutboxSender(context, backoff) {
         batch = selectNextBatch()
       ) {
         batch.forEach(({ id }) => rejectedIdsToRetry.delete(id));
+        batchInFlight = batch;
         try {
           await sendBatch(batch);
           batchLimit.recordSuccess();
@@ -111,9 +113,13 @@ export function createOutboxSender(context, backoff) {
             );
           }
           throw error;
+        } finally {
+          batchInFlight = [];
         }
       }
     },
+
+    isSendingItem: (itemId) => batchInFlight.some(({ id }) => id === itemId),
 
     /** Allows each rejected item one more attempt. A rejection is otherwise permanent. */
     retryRejectedItems() {

@@ -77,6 +77,7 @@ export function createSyncEngine(context) {
     syncNow,
     requestSync,
     resetBackoff: backoff.resetDelays,
+    isSendingItem: outboxSender.isSendingItem,
 
     retryNow() {
       backoff.resetDelays();

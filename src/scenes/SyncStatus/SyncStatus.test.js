@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildAssessment, buildCase } from "../../../test/factories";
-import { buildErrorBody } from "../../../test/fakeApi/responses";
+import {
+  buildErrorBody,
+  withholdResponse,
+} from "../../../test/fakeApi/responses";
 import { getButton } from "../../../test/queries";
 import { renderScene } from "../../../test/render";
 import { renderApp } from "../../../test/renderApp";
@@ -93,6 +96,17 @@ test("discards a rejected case and its reopened draft after confirmation", async
 
   await user.press(getButton("Discard assessment"));
   expect(userData.hasUnsentWork()).toBe(false);
+});
+
+test("does not reopen a rejected case while its retry is in flight", async () => {
+  const { user, api, userData } = await renderWithResult(REJECTION);
+  api.setRoute("POST /outbox", withholdResponse);
+  await user.press(getButton("Retry now"));
+
+  await user.press(getButton("Reopen and fix"));
+
+  expect(screen.getByText(/This case is being sent/)).toBeOnTheScreen();
+  expect(userData.drafts.getRecords()).toEqual([]);
 });
 
 test("reopens a rejected case with its field error, and sends the correction", async () => {

@@ -52,7 +52,12 @@ export default function SyncStatus({ navigation }) {
     }
   }
 
-  async function reopenCase(caseId) {
+  async function reopenCase({ id, caseId }) {
+    // If the server accepted the attempt in flight, the corrections would be lost.
+    if (sync.isSendingItem(id)) {
+      showSnackbar("This case is being sent. Wait a moment.");
+      return;
+    }
     try {
       await drafts.reopenCase(caseId);
       navigation.navigate("Assessment", { draftId: caseId });
@@ -67,7 +72,7 @@ export default function SyncStatus({ navigation }) {
     return (
       <OutboxRow
         item={item}
-        onReopen={canReopen ? () => reopenCase(item.caseId) : null}
+        onReopen={canReopen ? () => reopenCase(item) : null}
         onDiscard={() => setDiscardItemId(item.id)}
       />
     );
