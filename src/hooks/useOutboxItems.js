@@ -1,8 +1,8 @@
-import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { isCaseChange, sortItems } from "~/domain/outboxItems";
 
+import { useFocusedStore } from "./useFocusedStore";
 import { useIsSignedIn } from "./useIsSignedIn";
 import { useUserData } from "./useUserData";
 
@@ -15,7 +15,7 @@ export function useOutboxItems() {
   const { outbox } = useUserData();
   const isSignedIn = useIsSignedIn();
   // The shallow comparison keeps a logged view from re-rendering every list.
-  return useStore(
+  return useFocusedStore(
     outbox,
     useShallow(({ records }) =>
       isSignedIn ? sortItems(records.values()).filter(isCaseChange) : [],

@@ -8,6 +8,12 @@ import { useNotificationTap } from "~/hooks/useNotificationTap";
 import TabBar from "./TabBar";
 import { TABS } from "./tabs";
 
+// A component, so that a change of focus does not re-render the tabs.
+function BackButtonHandler({ onBack }) {
+  useHardwareBack(onBack, useIsFocused());
+  return null;
+}
+
 /**
  * Returns a stack's first screen. It shows the tab in `route.params.tabName`, one of `tabNames`.
  * A hidden tab keeps its state and suspends its effects, so it refreshes when shown again.
@@ -26,14 +32,13 @@ export function createTabScreen(tabNames) {
       navigation.setParams({ tabName });
     }
 
-    useHardwareBack(
-      () => selectTab(firstTabName),
-      useIsFocused() && activeTabName !== firstTabName,
-    );
     useNotificationTap((caseId) => navigation.push("CaseDetail", { caseId }));
 
     return (
       <Screen>
+        {activeTabName !== firstTabName && (
+          <BackButtonHandler onBack={() => selectTab(firstTabName)} />
+        )}
         {visitedTabNames.map((tabName) => {
           const { Scene } = TABS[tabName];
           return (
