@@ -153,6 +153,12 @@ async function runFaultyRounds({
   }
 }
 
+/** The phones' time runs faster than the server's, so abandoned sign-ins do not expire by themselves. */
+function expireSignInAttempts(backend) {
+  backend.queryRows("DELETE FROM challenges RETURNING 1");
+  backend.queryRows("DELETE FROM sign_in_failures RETURNING 1");
+}
+
 async function endFaults({ backend, network, participants }) {
   network.setFaultProbability(0);
   network.cancelCrashes();
@@ -163,6 +169,7 @@ async function endFaults({ backend, network, participants }) {
   for (let round = 0; round < 4; round++) {
     await advanceTime(network, ROUND_DURATION_MS);
   }
+  expireSignInAttempts(backend);
 }
 
 /** Calls `visitUser(phone)` with each user of each phone signed in. */
