@@ -1,5 +1,6 @@
 import {
   checkScreen,
+  createApiClient,
   expect,
   fillRequiredFields,
   getDemoAgency,
@@ -16,6 +17,20 @@ import {
 } from "./support";
 
 const getGroup = (page, name) => page.getByRole("group", { name });
+
+/** Returns the login of the demo responder who ranks last this week and can sign in. */
+async function findLastRankedLogin() {
+  const { admin, coordinator } = await getDemoAgency();
+  const { users: rankings } =
+    await createApiClient(coordinator).get("/leaderboard");
+  const { items: users } = await createApiClient(admin).get(
+    "/users?status=active",
+  );
+  const user = rankings
+    .map(({ userId }) => users.find(({ id }) => id === userId))
+    .findLast(Boolean);
+  return { ...user, password: admin.password };
+}
 
 test("check 9: a diverted case adds 25 points and the first badge", async ({
   page,
@@ -47,13 +62,22 @@ test("ranks individuals and teams for the week and the month", async ({
   await checkScreen(page, "leaderboard-week");
 
   await getRadio(page, "This month").click();
-  await page.getByRole("button", { name: /^See all/ }).click();
-  await expect(getGroup(page, /You,/).last()).toBeInViewport();
-  await checkScreen(page, "leaderboard-month-own-row-pinned");
+  await expect(getGroup(page, /You,/)).toBeVisible();
+  await checkScreen(page, "leaderboard-month");
 
   await page.getByRole("checkbox", { name: "Teams" }).click();
   await expect(getGroup(page, /Your team/)).toBeVisible();
   await checkScreen(page, "leaderboard-teams");
+});
+
+test("pins the user's row below the whole ranking", async ({ page }) => {
+  await signIn(page, await findLastRankedLogin());
+  await openTab(page, "Leaderboard");
+
+  await page.getByRole("button", { name: /^See all/ }).click();
+
+  await expect(getGroup(page, /You,/).last()).toBeInViewport();
+  await checkScreen(page, "leaderboard-own-row-pinned");
 });
 
 test("shows the last figures after an offline relaunch", async ({
