@@ -7,6 +7,11 @@ module.exports = defineConfig({
   testMatch: "**/*.spec.js",
   globalSetup: "./e2e/support/globalSetup.js",
   fullyParallel: true,
+  projects: [
+    // These tests share the demo logins, and two concurrent sign-ins could read each other's code.
+    { name: "demo", grep: /@demo/, workers: 1 },
+    { name: "isolated", grepInvert: /@demo/ },
+  ],
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 180_000,

@@ -59,29 +59,36 @@ for (const connection of ["online", "offline"]) {
   });
 }
 
-test("filters by user and opens an entry", async ({ page }) => {
-  const { admin, coordinator } = await getDemoAgency();
-  await openAuditLog(page, admin);
-  await checkScreen(page, "audit-all");
+test(
+  "filters by user and opens an entry",
+  { tag: "@demo" },
+  async ({ page }) => {
+    const { admin, coordinator } = await getDemoAgency();
+    await openAuditLog(page, admin);
+    await checkScreen(page, "audit-all");
 
-  await getButton(page, "User").click();
-  await expect(page.getByText("Search to find other users.")).toBeVisible();
-  await checkScreen(page, "audit-user-filter");
-  await getField(page, "Search by name or email").fill(coordinator.email);
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: coordinator.displayName })
-    .click();
-  await expect(
-    getButton(page, `Clear filter ${coordinator.displayName}`),
-  ).toBeVisible();
-  await page.getByRole("button", { name: "Changed status of" }).first().click();
+    await getButton(page, "User").click();
+    await expect(page.getByText("Search to find other users.")).toBeVisible();
+    await checkScreen(page, "audit-user-filter");
+    await getField(page, "Search by name or email").fill(coordinator.email);
+    await page
+      .getByRole("dialog")
+      .getByRole("button", { name: coordinator.displayName })
+      .click();
+    await expect(
+      getButton(page, `Clear filter ${coordinator.displayName}`),
+    ).toBeVisible();
+    await page
+      .getByRole("button", { name: "Changed status of" })
+      .first()
+      .click();
 
-  await expect(
-    page.getByRole("dialog", { name: coordinator.displayName }),
-  ).toBeVisible();
-  await checkScreen(page, "audit-entry");
-});
+    await expect(
+      page.getByRole("dialog", { name: coordinator.displayName }),
+    ).toBeVisible();
+    await checkScreen(page, "audit-entry");
+  },
+);
 
 test("says when no entry matches", async ({ page, agency }) => {
   await openAuditLog(page, agency.admin);

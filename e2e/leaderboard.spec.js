@@ -53,32 +53,38 @@ test("check 9: a diverted case adds 25 points and the first badge", async ({
   await expect(getGroup(page, /First Assessment, Earned/)).toBeVisible();
 });
 
-test("ranks individuals and teams for the week and the month", async ({
-  page,
-}) => {
-  await signIn(page, (await getDemoAgency()).police);
-  await openTab(page, "Leaderboard");
-  await expect(getGroup(page, /You,/)).toBeVisible();
-  await checkScreen(page, "leaderboard-week");
+test(
+  "ranks individuals and teams for the week and the month",
+  { tag: "@demo" },
+  async ({ page }) => {
+    await signIn(page, (await getDemoAgency()).police);
+    await openTab(page, "Leaderboard");
+    await expect(getGroup(page, /You,/)).toBeVisible();
+    await checkScreen(page, "leaderboard-week");
 
-  await getRadio(page, "This month").click();
-  await expect(getGroup(page, /You,/)).toBeVisible();
-  await checkScreen(page, "leaderboard-month");
+    await getRadio(page, "This month").click();
+    await expect(getGroup(page, /You,/)).toBeVisible();
+    await checkScreen(page, "leaderboard-month");
 
-  await page.getByRole("checkbox", { name: "Teams" }).click();
-  await expect(getGroup(page, /Your team/)).toBeVisible();
-  await checkScreen(page, "leaderboard-teams");
-});
+    await page.getByRole("checkbox", { name: "Teams" }).click();
+    await expect(getGroup(page, /Your team/)).toBeVisible();
+    await checkScreen(page, "leaderboard-teams");
+  },
+);
 
-test("pins the user's row below the whole ranking", async ({ page }) => {
-  await signIn(page, await findLastRankedLogin());
-  await openTab(page, "Leaderboard");
+test(
+  "pins the user's row below the whole ranking",
+  { tag: "@demo" },
+  async ({ page }) => {
+    await signIn(page, await findLastRankedLogin());
+    await openTab(page, "Leaderboard");
 
-  await page.getByRole("button", { name: /^See all/ }).click();
+    await page.getByRole("button", { name: /^See all/ }).click();
 
-  await expect(getGroup(page, /You,/).last()).toBeInViewport();
-  await checkScreen(page, "leaderboard-own-row-pinned");
-});
+    await expect(getGroup(page, /You,/).last()).toBeInViewport();
+    await checkScreen(page, "leaderboard-own-row-pinned");
+  },
+);
 
 test("shows the last figures after an offline relaunch", async ({
   page,

@@ -87,7 +87,7 @@ test("shows a changed role and team in the list", async ({ page, agency }) => {
   );
 });
 
-test("filters and searches the users", async ({ page }) => {
+test("filters and searches the users", { tag: "@demo" }, async ({ page }) => {
   await openUsers(page, (await getDemoAgency()).admin);
   await expect(getRow(page, "Responder ·").first()).toBeVisible();
   await checkScreen(page, "users-list");

@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { getButton } from "./locators";
 import { sendRequest } from "./sendRequest";
 
-/** Returns the logins of the demo agency, which has six months of history. Tests share it, so they only read. */
+/** Returns the logins of the demo agency, which has six months of history. Its tests only read, and are tagged `@demo`. */
 export function getDemoAgency() {
   return sendRequest("POST", "/dev/demo-agency");
 }
